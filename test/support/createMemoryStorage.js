@@ -1,0 +1,9 @@
+/** Returns an in-memory key-value store with the asynchronous API of the app's storage services. */
+export function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
