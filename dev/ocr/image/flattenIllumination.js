@@ -1,0 +1,62 @@
+import { WHITE, createGrayImage, renderImage, samplePixel } from './grayImage';
+
+const CELL_SIZE = 4;
+// The window must be wider than the thickest stroke, or that stroke counts as background.
+const MIN_WINDOW_RADIUS = 4;
+const WINDOW_RADIUS_RATIO = 1 / 150;
+// Values above this share of the background are paper grain and JPEG noise.
+const PAPER_RATIO = 0.94;
+
+function downsampleImage({ width, height, pixels }) {
+  return renderImage(Math.ceil(width / CELL_SIZE), Math.ceil(height / CELL_SIZE), (column, row) => {
+    let sum = 0;
+    for (let y = row * CELL_SIZE; y < (row + 1) * CELL_SIZE; y++) {
+      for (let x = column * CELL_SIZE; x < (column + 1) * CELL_SIZE; x++) {
+        sum += pixels[Math.min(y, height - 1) * width + Math.min(x, width - 1)];
+      }
+    }
+    return sum / CELL_SIZE ** 2;
+  });
+}
+
+/** Filters each row and transposes the result, so two passes apply a square window. */
+function filterRows({ width, height, pixels }, radius, selectValue) {
+  return renderImage(height, width, (row, column) => {
+    let value = pixels[row * width + column];
+    const end = Math.min(width - 1, column + radius);
+    for (let x = Math.max(0, column - radius); x <= end; x++) {
+      value = selectValue(value, pixels[row * width + x]);
+    }
+    return value;
+  });
+}
+
+function filterImage(image, radius, selectValue) {
+  return filterRows(filterRows(image, radius, selectValue), radius, selectValue);
+}
+
+/**
+ * Divides the image by its background (a morphological closing), which turns shadows, tinted
+ * cells and the desk white and leaves only strokes dark.
+ */
+export function flattenIllumination(image) {
+  const { width, height, pixels } = image;
+  const cells = downsampleImage(image);
+  const radius = Math.max(
+    MIN_WINDOW_RADIUS,
+    Math.round(Math.max(cells.width, cells.height) * WINDOW_RADIUS_RATIO),
+  );
+  const background = filterImage(filterImage(cells, radius, Math.max), radius, Math.min);
+  const toCell = (value, cellCount) =>
+    Math.min(cellCount - 1, Math.max(0, (value + 0.5) / CELL_SIZE - 0.5));
+
+  const flattened = createGrayImage(width, height);
+  for (let y = 0; y < height; y++) {
+    const row = toCell(y, cells.height);
+    for (let x = 0; x < width; x++) {
+      const paper = samplePixel(background, toCell(x, cells.width), row) * PAPER_RATIO;
+      flattened.pixels[y * width + x] = (WHITE * (pixels[y * width + x] + 1)) / (paper + 1);
+    }
+  }
+  return flattened;
+}
