@@ -1,0 +1,10 @@
+import pino from 'pino';
+
+/** Lists the logged properties, because a PostgreSQL error's `detail` and `where` quote rows. */
+export function serializeError({ name, code, stack }) {
+  return { name, code, stack };
+}
+
+export function createLogger(level, destination) {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
