@@ -1,0 +1,4 @@
+import { describeSharingServiceContract } from '../sharingServiceContract';
+import { createICloudFamily } from './createICloudFamily';
+
+describeSharingServiceContract(async () => createICloudFamily());
