@@ -53,7 +53,7 @@ export function createStorePurchaseService(nativeModule, { productId }) {
     if ((await queryProductState()) === 'purchased') return { adsRemoved: true };
     // Both stores answer from a cache, which is empty offline after a reinstall. A product lookup
     // shows that the store is reachable, so that the empty answer can be trusted.
-    if ((await nativeModule.getPrice(productId)) === null) {
+    if (!(await nativeModule.getPrice(productId))) {
       throw new Error(`The store returned no product for productId=${productId}`);
     }
     // A purchase that completed during this query is more recent than the query's answer.
@@ -96,7 +96,7 @@ export function createStorePurchaseService(nativeModule, { productId }) {
   });
 
   return {
-    getPrice: () => nativeModule.getPrice(productId).catch(() => null),
+    getPrice: async () => (await nativeModule.getPrice(productId).catch(() => null)) ?? null,
     buyRemoveAds() {
       activePurchase ??= createResult(requestPurchase()).finally(() => {
         activePurchase = null;
