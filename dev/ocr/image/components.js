@@ -1,4 +1,5 @@
 import { createDisjointSets } from '../layout/disjointSets';
+import { WHITE } from './grayImage';
 
 /** Gray level below which a pixel of a flattened image is ink. */
 export const INK_THRESHOLD = 185;
@@ -43,4 +44,23 @@ export function findComponents(image, threshold = INK_THRESHOLD) {
     }
   });
   return sets.listSets().map(createComponent);
+}
+
+/** Paints the components white, in place. */
+export function eraseComponents({ width, pixels }, components) {
+  for (const { y, left, right } of components.flatMap(({ runs }) => runs)) {
+    pixels.fill(WHITE, y * width + left, y * width + right);
+  }
+}
+
+/** Tells whether a component has no hole or notch: its rows widen once and then narrow. */
+export function isSolid({ runs, top, bottom }) {
+  // A ragged edge may add a run at the top and at the bottom.
+  if (runs.length > bottom - top + 2) return false;
+  const lengths = runs.map(({ left, right }) => right - left);
+  const variation = lengths.reduce(
+    (sum, length, index) => sum + Math.abs(length - (lengths[index - 1] ?? 0)),
+    lengths.at(-1),
+  );
+  return variation <= 2.5 * Math.max(...lengths);
 }

@@ -1,4 +1,4 @@
-import { getHeight, getWidth } from '../layout/boxes';
+import { getFillRatio, getSize } from '../layout/boxes';
 import { findComponents } from './components';
 import { WHITE } from './grayImage';
 
@@ -8,8 +8,11 @@ const RULE_THRESHOLD = 225;
 const MIN_COMPONENT_SIZE = 5;
 const MIN_RULE_LENGTH = 2.2;
 
+const MAX_CORNER_FILL_RATIO = 0.45;
+const CORNER_REACH = 4;
+
 const HORIZONTAL_RULE = 1;
-export const VERTICAL_RULE = 2;
+const VERTICAL_RULE = 2;
 
 function markRuns(marks, isCandidate, { start, stride, length }, minLength, flag) {
   let runLength = 0;
@@ -26,15 +29,14 @@ function markRuns(marks, isCandidate, { start, stride, length }, minLength, flag
 }
 
 /**
- * Erases table rules, underlines and frames from a level image, in place. Returns one byte per
- * pixel, in which the `VERTICAL_RULE` bit marks the boundaries between cells.
+ * Erases table rules, underlines and frames from a level image, in place. Returns where they
+ * were, for `hasRuleBetween` and `isFrameCorner`.
  */
 export function eraseRules(image, textHeight) {
   const { width, height, pixels } = image;
   const isCandidate = new Uint8Array(pixels.length);
   for (const component of findComponents(image, RULE_THRESHOLD)) {
-    const size = Math.max(getWidth(component), getHeight(component));
-    if (size < textHeight * MIN_COMPONENT_SIZE) continue;
+    if (getSize(component) < textHeight * MIN_COMPONENT_SIZE) continue;
     for (const { y, left, right } of component.runs) {
       isCandidate.fill(1, y * width + left, y * width + right);
     }
@@ -56,5 +58,29 @@ export function eraseRules(image, textHeight) {
     pixels[index] = pixels[index - 1] = pixels[index + 1] = WHITE;
     pixels[index - width] = pixels[index + width] = WHITE;
   }
-  return marks;
+  return { width, marks };
+}
+
+/** Tells whether a vertical rule ran between two boxes of one row. */
+export function hasRuleBetween({ width, marks }, a, b) {
+  const y = Math.floor((Math.max(a.top, b.top) + Math.min(a.bottom, b.bottom)) / 2);
+  for (let x = Math.min(a.right, b.right); x < Math.max(a.left, b.left); x++) {
+    if (marks[y * width + x] & VERTICAL_RULE) return true;
+  }
+  return false;
+}
+
+/** Tells whether a component is the arc that joined two rules of a rounded frame. */
+export function isFrameCorner({ width, marks }, component) {
+  let touchedRules = 0;
+  for (const { y, left, right } of component.runs) {
+    for (let row = y - CORNER_REACH; row <= y + CORNER_REACH; row++) {
+      touchedRules |= marks[row * width + left - CORNER_REACH];
+      touchedRules |= marks[row * width + right + CORNER_REACH - 1];
+    }
+  }
+  return (
+    touchedRules === (HORIZONTAL_RULE | VERTICAL_RULE) &&
+    getFillRatio(component) < MAX_CORNER_FILL_RATIO
+  );
 }

@@ -1,4 +1,4 @@
-import { WHITE, createGrayImage, renderImage, samplePixel } from './grayImage';
+import { WHITE, createGrayImage, getPercentile, renderImage, samplePixel } from './grayImage';
 
 const CELL_SIZE = 4;
 // The window must be wider than the thickest stroke, or that stroke counts as background.
@@ -6,6 +6,9 @@ const MIN_WINDOW_RADIUS = 4;
 const WINDOW_RADIUS_RATIO = 1 / 150;
 // Values above this share of the background are paper grain and JPEG noise.
 const PAPER_RATIO = 0.94;
+const MAX_INK_LEVEL = 215;
+const TARGET_INK_LEVEL = 40;
+const MAX_CONTRAST_GAIN = 2.5;
 
 function downsampleImage({ width, height, pixels }) {
   return renderImage(Math.ceil(width / CELL_SIZE), Math.ceil(height / CELL_SIZE), (column, row) => {
@@ -35,6 +38,15 @@ function filterImage(image, radius, selectValue) {
   return filterRows(filterRows(image, radius, selectValue), radius, selectValue);
 }
 
+/** Raises the contrast of pale or blurred print, so that fixed thresholds suit every photo. */
+function darkenFaintInk(image) {
+  const inkPixels = image.pixels.filter((value) => value < MAX_INK_LEVEL);
+  const inkLevel = getPercentile({ pixels: inkPixels }, 0.1);
+  const gain = Math.min(MAX_CONTRAST_GAIN, (WHITE - TARGET_INK_LEVEL) / (WHITE - inkLevel));
+  if (gain <= 1) return image;
+  return { ...image, pixels: image.pixels.map((value) => WHITE - (WHITE - value) * gain) };
+}
+
 /**
  * Divides the image by its background (a morphological closing), which turns shadows, tinted
  * cells and the desk white and leaves only strokes dark.
@@ -58,5 +70,5 @@ export function flattenIllumination(image) {
       flattened.pixels[y * width + x] = (WHITE * (pixels[y * width + x] + 1)) / (paper + 1);
     }
   }
-  return flattened;
+  return darkenFaintInk(flattened);
 }

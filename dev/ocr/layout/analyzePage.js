@@ -1,9 +1,10 @@
-import { findComponents } from '../image/components';
+import { eraseComponents, findComponents } from '../image/components';
 import { deskewImage } from '../image/deskew';
-import { VERTICAL_RULE, eraseRules } from '../image/eraseRules';
+import { eraseRules, hasRuleBetween, isFrameCorner } from '../image/eraseRules';
 import { flattenIllumination } from '../image/flattenIllumination';
 import { invertDarkBands } from '../image/invertDarkBands';
 import { getHeight, getSize, getWidth, transposeBox } from './boxes';
+import { findDottedRules } from './dottedRules';
 import { groupLines } from './groupLines';
 
 const MIN_CHARACTER_SIZE = 6;
@@ -42,14 +43,6 @@ function findCharacterComponents(image, textHeight) {
   );
 }
 
-function hasRuleBetween(ruleMarks, width, a, b) {
-  const y = Math.floor((Math.max(a.top, b.top) + Math.min(a.bottom, b.bottom)) / 2);
-  for (let x = Math.min(a.right, b.right); x < Math.max(a.left, b.left); x++) {
-    if (ruleMarks[y * width + x] & VERTICAL_RULE) return true;
-  }
-  return false;
-}
-
 /** Counts the components that lie in long lines one character thick. */
 function countAlignedParts(lines, textHeight) {
   return lines
@@ -65,14 +58,15 @@ function countAlignedParts(lines, textHeight) {
 export function analyzePage(photo) {
   invertDarkBands(photo);
   const { image, toSourcePoint } = deskewImage(flattenIllumination(photo));
+  eraseComponents(image, findDottedRules(findComponents(image)));
   const textHeight = estimateTextHeight(image);
   if (!textHeight) return { image, toSourcePoint, lines: [], isVertical: false };
 
-  const ruleMarks = eraseRules(image, textHeight);
-  const components = findCharacterComponents(image, textHeight);
-  const rows = groupLines(components, textHeight, (a, b) =>
-    hasRuleBetween(ruleMarks, image.width, a, b),
+  const rules = eraseRules(image, textHeight);
+  const components = findCharacterComponents(image, textHeight).filter(
+    (component) => !isFrameCorner(rules, component),
   );
+  const rows = groupLines(components, textHeight, (a, b) => hasRuleBetween(rules, a, b));
   const columns = groupLines(components.map(transposeBox), textHeight, () => false);
   const isVertical =
     countAlignedParts(columns, textHeight) > 2 * countAlignedParts(rows, textHeight);

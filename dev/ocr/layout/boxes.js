@@ -4,6 +4,9 @@ export const getWidth = (box) => box.right - box.left;
 export const getHeight = (box) => box.bottom - box.top;
 export const getSize = (box) => Math.max(getWidth(box), getHeight(box));
 
+/** The share of the box that is ink, for a box with an `area`. */
+export const getFillRatio = (box) => box.area / (getWidth(box) * getHeight(box));
+
 /** Negative when the boxes overlap horizontally. */
 export const getHorizontalGap = (a, b) => Math.max(a.left, b.left) - Math.min(a.right, b.right);
 
@@ -20,6 +23,6 @@ export function mergeBoxes(boxes) {
 }
 
 /** Swaps the axes, so that code written for rows also handles columns. */
-export function transposeBox({ left, top, right, bottom }) {
-  return { left: top, top: left, right: bottom, bottom: right };
+export function transposeBox({ left, top, right, bottom, area }) {
+  return { left: top, top: left, right: bottom, bottom: right, area };
 }

@@ -49,8 +49,12 @@ export function groupLines(boxes, textHeight, areSeparated) {
   const areSideBySide = (a, b) => {
     const [minHeight, maxHeight] = [getHeight(a), getHeight(b)].sort((x, y) => x - y);
     const scale = Math.max(textHeight, Math.min(maxHeight, minHeight * 2));
+    const isTrailingComma =
+      minHeight < textHeight * MAX_FRAGMENT_HEIGHT &&
+      getVerticalGap(a, b) < 0 &&
+      getHorizontalGap(a, b) < textHeight * 0.3;
     return (
-      -getVerticalGap(a, b) >= minHeight / 2 &&
+      (-getVerticalGap(a, b) >= minHeight / 2 || isTrailingComma) &&
       getHorizontalGap(a, b) <= scale * MAX_GAP &&
       !areSeparated(a, b)
     );

@@ -3,6 +3,7 @@ import { getHeight, getWidth } from '../layout/boxes';
 
 // In source pixels: keeps the anti-aliased edge of the strokes.
 const BLEED = 2;
+const LINE_HEIGHT = 36;
 
 function stretchContrast(image) {
   const inkLevel = Math.min(getPercentile(image, 0.005), WHITE / 2);
@@ -11,16 +12,15 @@ function stretchContrast(image) {
 }
 
 /**
- * Renders one line level on white, scaled to `height` pixels. `stretch` widens it, and `margin`
- * is the border as a share of `height`. `toLineX(x)` maps a column of the result back to the page.
+ * Renders one line level on white, scaled to `LINE_HEIGHT` pixels. `stretch` widens it, and `margin`
+ * is the border as a share of `LINE_HEIGHT`.
  */
-export function cropLine(pageImage, line, { height, stretch, margin }) {
-  const scale = height / getHeight(line);
-  const border = Math.round(height * margin);
-  const toLineX = (x) => line.left + (x - border) / (scale * stretch);
+export function cropLine(pageImage, line, { stretch, margin }) {
+  const scale = LINE_HEIGHT / getHeight(line);
+  const border = Math.round(LINE_HEIGHT * margin);
   const width = Math.ceil(getWidth(line) * scale * stretch);
-  const image = renderImage(width + 2 * border, height + 2 * border, (x, y) => {
-    const lineX = toLineX(x + 0.5);
+  const image = renderImage(width + 2 * border, LINE_HEIGHT + 2 * border, (x, y) => {
+    const lineX = line.left + (x + 0.5 - border) / (scale * stretch);
     const lineY = line.top + (y + 0.5 - border) / scale;
     const isInside =
       lineX >= line.left - BLEED &&
@@ -30,5 +30,5 @@ export function cropLine(pageImage, line, { height, stretch, margin }) {
     if (!isInside) return WHITE;
     return samplePixel(pageImage, lineX - 0.5, lineY - 0.5 + line.slope * (lineX - line.left));
   });
-  return { image: stretchContrast(image), toLineX };
+  return stretchContrast(image);
 }

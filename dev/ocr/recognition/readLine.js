@@ -1,10 +1,70 @@
-import { cropLine } from './cropLine';
+import { getHeight } from '../layout/boxes';
+import { findClusters, getLineTop } from '../layout/clusters';
+import { readSegment } from './readSegment';
+import { classifySymbol } from './symbols';
 
-const RENDERING = { height: 32, stretch: 1, margin: 0.3 };
+const JAPANESE_CHARACTER = /[\u3040-\u30fa\u4e00-\u9fff]/g;
+// Below this, the other language's model gets a try.
+const MIN_TRUSTED_CONFIDENCE = 75;
+const LANGUAGE_SWITCH_MARGIN = 8;
+// In line heights: the space on both sides together that makes a colon full-width.
+const MIN_FULL_WIDTH_SPACING = 0.6;
 
-/** Reads one line of `pageImage`. Returns `{ text, confidence }`. */
-export async function readLine(engine, pageImage, line, language) {
-  const { image } = cropLine(pageImage, line, RENDERING);
-  const reading = await engine.readImage(image, language, false);
-  return reading.text ? reading : engine.readImage(image, language, true);
+export function countJapaneseCharacters(text) {
+  return text.match(JAPANESE_CHARACTER)?.length ?? 0;
+}
+
+function findSymbols(line, clusters) {
+  return clusters.map((cluster, index) => {
+    const symbol = classifySymbol(cluster, line);
+    const spaceBefore = cluster.left - (clusters[index - 1]?.right ?? cluster.left);
+    const spaceAfter = (clusters[index + 1]?.left ?? Infinity) - cluster.right;
+    const isFullWidth = spaceBefore + spaceAfter >= getHeight(line) * MIN_FULL_WIDTH_SPACING;
+    return symbol === ':' && isFullWidth ? '：' : symbol;
+  });
+}
+
+/** Reads the text between the symbols piece by piece. `symbols[i]` belongs to `clusters[i]`. */
+async function readAroundSymbols(readBox, line, clusters, symbols) {
+  const readings = [];
+  let text = '';
+  let startIndex = 0;
+  for (let index = 0; index <= clusters.length; index++) {
+    if (index < clusters.length && !symbols[index]) continue;
+    if (index > startIndex) {
+      const { left } = clusters[startIndex];
+      const top = getLineTop(line, left);
+      const { right } = clusters[index - 1];
+      readings.push(await readBox({ ...line, left, right, top, bottom: top + getHeight(line) }));
+      text += readings.at(-1).text;
+    }
+    text += symbols[index] ?? '';
+    startIndex = index + 1;
+  }
+  return { text, confidence: Math.max(0, ...readings.map(({ confidence }) => confidence)) };
+}
+
+async function readJapaneseLine(readBox, line) {
+  const clusters = findClusters(line);
+  const symbols = findSymbols(line, clusters);
+  // Cutting at : and / removes the digits' context, so it is done only when one was misread.
+  const isNarrow = (symbol) => symbol === ':' || symbol === '/';
+  const wideSymbols = symbols.map((symbol) => (isNarrow(symbol) ? null : symbol));
+  const reading = await readAroundSymbols(readBox, line, clusters, wideSymbols);
+  const narrowCount = [...reading.text].filter(isNarrow).length;
+  if (narrowCount >= symbols.filter(isNarrow).length) return reading;
+  const cutReading = await readAroundSymbols(readBox, line, clusters, symbols);
+  // The left stroke of ハ has the shape of a slash, but no digits around it.
+  return /\d[/:]\d/.test(cutReading.text) || !symbols.includes('/') ? cutReading : reading;
+}
+
+/** Reads one `line` of `image`, preferring `language`. Returns `{ text, confidence }`. */
+export async function readLine(engine, image, line, language) {
+  const readBox = async (box) => {
+    const reading = await readSegment(engine, image, box, language);
+    if (reading.confidence >= MIN_TRUSTED_CONFIDENCE) return reading;
+    const other = await readSegment(engine, image, box, language === 'jpn' ? 'eng' : 'jpn');
+    return other.confidence > reading.confidence + LANGUAGE_SWITCH_MARGIN ? other : reading;
+  };
+  return language === 'jpn' ? readJapaneseLine(readBox, line) : readBox(line);
 }

@@ -32,29 +32,13 @@ export function createTesseractEngine(getWorkerOptions) {
   }
 
   return {
-    /** Reads an image of one line. Returns its `text`, `words` and `confidence` (0 to 100). */
+    /** Reads an image of one line. Returns its `text` and `confidence` (0 to 100). */
     async readImage(image, language, isRaw) {
       const worker = await getWorker(language);
-      const { data } = await worker.recognize(
-        encodePgm(image),
-        { tessedit_pageseg_mode: isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE },
-        { blocks: true },
-      );
-      const words = (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines)
-        .flatMap((line) => line.words);
-      const symbols = words.flatMap((word) => word.symbols);
-      return {
-        text: data.text.trim().replace(/\s+/g, ' '),
-        confidence: data.confidence,
-        symbols: symbols.map(({ text, confidence, bbox }) => ({
-          text,
-          confidence,
-          left: bbox.x0,
-          right: bbox.x1,
-        })),
-      };
+      const { data } = await worker.recognize(encodePgm(image), {
+        tessedit_pageseg_mode: isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
+      });
+      return { text: data.text.trim().replace(/\s+/g, ' '), confidence: data.confidence };
     },
 
     async terminate() {
