@@ -1,0 +1,77 @@
+import { compilePattern, containsJapanese, findMatches, getMatchEnd } from '../../text/patterns';
+import * as en from '../../vocabulary/en/grammar';
+import * as ja from '../../vocabulary/ja/grammar';
+import { ANY_WEEKDAY, parseEraYear, parseWeekday } from '../names';
+import { createToken } from './dateToken';
+
+const pattern = compilePattern('gi');
+
+const START = String.raw`(?:\b(${en.WEEKDAYS})\b\.?,?\s)?(?<![\w/$£¥#]|\d[.:])`;
+const END = String.raw`(?![\d/%]|[.:]\d|[a-z])日?(?: ?\((${ANY_WEEKDAY})\.?\)|\s(${ANY_WEEKDAY})(?=\s|$))?`;
+
+const YEAR_FIRST = pattern`
+  ${START}(?:(令和|平成|[RH])\.? ?(\d{1,2}|元)|((?:19|20)\d\d)) ?[./・年-] ?(\d{1,2}) ?[./・-] ?(\d{1,2})${END}`;
+const YEAR_LAST = pattern`${START}(?<!-)(\d{1,2})([./-])(\d{1,2})\3((?:19|20)?\d\d)(?!-\d{3})${END}`;
+const YEARLESS = pattern`${START}(\d{1,2})([/.])(\d{1,2})${END}`;
+
+const FRACTION_PREFIX = compilePattern(
+  'i',
+)`(?:${ja.FRACTION_PREFIXES}|\b${en.FRACTION_PREFIXES} |\d[と ]|[+=×÷])$`;
+const FRACTION_SUFFIX = compilePattern(
+  'i',
+)`^(?:${ja.FRACTION_SUFFIXES}| ${en.FRACTION_SUFFIXES}\b|[+=×÷])`;
+const DATE_PREFIX = compilePattern('i')`(?:^|\b${en.DATE_PREPOSITIONS} |[:\t,–-] ?|\.\.|・・)$`;
+const DATE_SUFFIX = /^(?:\s?[~–-]|[にはの]|まで|から|より|締|〆|\t|$)/;
+const MAX_COMMON_DENOMINATOR = 8;
+
+function hasDateContext(match, text) {
+  const before = text.slice(0, match.index);
+  const after = text.slice(getMatchEnd(match));
+  const [numerator, denominator] = [Number(match[2]), Number(match[4])];
+  const isLikeFraction = numerator <= denominator && denominator <= MAX_COMMON_DENOMINATOR;
+  if (FRACTION_SUFFIX.test(after)) return false;
+  if (FRACTION_PREFIX.test(before)) return !isLikeFraction && /^(?:に|まで|から)/.test(after);
+  if (DATE_PREFIX.test(before) || DATE_SUFFIX.test(after)) return true;
+  return !isLikeFraction && (containsJapanese(text) || /^[).]/.test(after));
+}
+
+function parseYearFirst(match) {
+  return createToken(match, {
+    year: match[2] ? parseEraYear(match[2], match[3]) : Number(match[4]),
+    month: Number(match[5]),
+    day: Number(match[6]),
+    weekday: parseWeekday(match[1] ?? match[7] ?? match[8]),
+  });
+}
+
+function parseYearLast(match) {
+  return createToken(match, {
+    year: Number(match[5].padStart(4, '20')),
+    month: Number(match[2]),
+    day: Number(match[4]),
+    weekday: parseWeekday(match[1] ?? match[6] ?? match[7]),
+    isOrderAmbiguous: true,
+  });
+}
+
+function parseYearless(match, text) {
+  const weekday = parseWeekday(match[1] ?? match[5] ?? match[6]);
+  // 8.29 is a date only before a bracketed weekday: "Friday 8.30" is a time.
+  if (match[3] === '.' && !match[5]) return [];
+  const isWeak = weekday === null && !hasDateContext(match, text);
+  const [month, day] = [Number(match[2]), Number(match[4])];
+  return createToken(match, { month, day, weekday, isWeak, isOrderAmbiguous: true });
+}
+
+/** Parses 2027/5/12, R9.5.12, 12/5/27, 5/12 and 5.12(水). */
+export function parseNumericDates(text) {
+  if (!/\d ?[./・-] ?\d/.test(text)) return [];
+  return [
+    ...findMatches(YEAR_FIRST, text).map(parseYearFirst),
+    ...findMatches(YEAR_LAST, text)
+      // 2-11-15 is a street address in Japanese text.
+      .filter((match) => match[3] !== '-' || !containsJapanese(text))
+      .map(parseYearLast),
+    ...findMatches(YEARLESS, text).flatMap((match) => parseYearless(match, text)),
+  ];
+}

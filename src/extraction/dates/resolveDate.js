@@ -1,0 +1,111 @@
+import { ERA_OFFSETS } from '../vocabulary/ja/grammar';
+import { addDays, addMonths, createDate } from './calendar';
+
+const MAX_PAST_DAY_COUNT = 60;
+export const FAR_FUTURE_DAY_COUNT = 183;
+const DAYS_PER_YEAR = 366;
+const DAYS_PER_WEEK = 7;
+
+/**
+ * @typedef {object} DateContext
+ * @property {CalendarDate} baseDate The day from which the year of a yearless date is inferred.
+ * @property {CalendarDate} issueDate The printed issue date, or else the reference date.
+ * @property {boolean} isDayFirst Whether the page reads 3/4 as April 3.
+ * @property {boolean} isOrderKnown Whether the page itself shows that order.
+ */
+
+function matchesWeekday(date, token) {
+  return token.weekday === null || date.weekday === token.weekday;
+}
+
+function createResult(date, token, warning = null) {
+  if (!date) return null;
+  return {
+    date,
+    isYearPrinted: token.year !== null,
+    isConfirmed: token.year !== null || token.weekday !== null,
+    warning: matchesWeekday(date, token) ? warning : 'weekdayMismatch',
+  };
+}
+
+/** A short year may also be a grade, as in 3年5月20日, so it counts only when it is current. */
+function inferEraYear(eraYear, baseDate) {
+  return [ERA_OFFSETS.令和, ERA_OFFSETS.平成, 2000]
+    .map((offset) => offset + eraYear)
+    .find((year) => Math.abs(year - baseDate.year) <= 1 && eraYear > 6);
+}
+
+function inferYear(token, baseDate) {
+  const getOffset = (date) => date.epochDay - baseDate.epochDay;
+  const createInYear = (year) => createDate(year, token.month, token.day);
+  let date = createInYear(baseDate.year);
+  if (!date || getOffset(date) < -MAX_PAST_DAY_COUNT) date = createInYear(baseDate.year + 1);
+  if (!date) return null;
+  const isFar = getOffset(date) > FAR_FUTURE_DAY_COUNT;
+  // A December date on a page scanned in January has just passed.
+  const isJustPassed = getOffset(date) >= DAYS_PER_YEAR - MAX_PAST_DAY_COUNT;
+  if (token.weekday === null ? !isJustPassed : matchesWeekday(date, token)) return date;
+  // For a date in the coming months, a wrong weekday is likelier than a wrong year.
+  if (!isFar && getOffset(date) >= 0) return date;
+  const alternative = createInYear(date.year + (isFar ? -1 : 1));
+  return alternative && matchesWeekday(alternative, token) ? alternative : date;
+}
+
+function resolveMonthAndDay(token, { baseDate }) {
+  const year = token.year ?? (token.eraYear && inferEraYear(token.eraYear, baseDate));
+  const date = year ? createDate(year, token.month, token.day) : inferYear(token, baseDate);
+  return createResult(date, token);
+}
+
+function resolveEitherOrder(token, context) {
+  const monthFirst = resolveMonthAndDay(token, context);
+  const dayFirst = resolveMonthAndDay({ ...token, month: token.day, day: token.month }, context);
+  const [preferred, other] = context.isDayFirst ? [dayFirst, monthFirst] : [monthFirst, dayFirst];
+  if (!preferred || !other || token.month === token.day) return preferred ?? other;
+  if (context.isOrderKnown) return preferred;
+  if (preferred.warning !== other.warning) return preferred.warning ? other : preferred;
+  return { ...preferred, warning: preferred.warning ?? 'ambiguousDateOrder' };
+}
+
+/** Resolves a token that prints its month. Returns `{ date, warning, isYearPrinted }` or null. */
+export function resolveFullDate(token, context) {
+  const canSwap = token.isOrderAmbiguous && !context.isJapanese;
+  return canSwap ? resolveEitherOrder(token, context) : resolveMonthAndDay(token, context);
+}
+
+/**
+ * Resolves a day in the first of `months` that agrees with its weekday. `isMonthPrinted` tells
+ * whether the page states `months[0]`; otherwise only a weekday can confirm the month.
+ */
+export function resolveDayInMonths(token, months, isMonthPrinted) {
+  let firstDate = null;
+  for (const { year, month } of months) {
+    const date = createDate(year, month, token.day);
+    if (!date && isMonthPrinted && !firstDate) return null;
+    if (date && matchesWeekday(date, token)) {
+      return createResult(
+        date,
+        token,
+        isMonthPrinted || token.weekday !== null ? null : 'monthGuessed',
+      );
+    }
+    firstDate ??= date;
+  }
+  return createResult(firstDate, token);
+}
+
+/** Returns the months in which a day without any month context may fall, likeliest first. */
+export function listLikelyMonths(token, { issueDate }) {
+  const offsets = token.day >= issueDate.day ? [0, 1, 2] : [1, 0, 2];
+  return offsets.map((offset) => addMonths(issueDate, offset));
+}
+
+export function resolveRelativeDate(token, { issueDate }) {
+  const getDaysFromMonday = (weekday) => (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  let dayCount = token.dayOffset;
+  if (dayCount === undefined) {
+    const difference = getDaysFromMonday(token.weekday) - getDaysFromMonday(issueDate.weekday);
+    dayCount = difference + DAYS_PER_WEEK * (token.weekOffset ?? (difference > 0 ? 0 : 1));
+  }
+  return createResult(addDays(issueDate, dayCount), token);
+}

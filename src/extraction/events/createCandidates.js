@@ -1,0 +1,83 @@
+import {
+  MAX_CANDIDATE_COUNT,
+  MAX_SUPPLY_COUNT,
+  MAX_SUPPLY_LABEL_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../constants/limits';
+import { truncateCharacters } from '../../utils/text';
+import { formatIsoDate } from '../dates/calendar';
+import { FAR_FUTURE_DAY_COUNT } from '../dates/resolveDate';
+import { EVENT_NAME, PUBLIC_HOLIDAY } from '../vocabulary';
+
+const DEFAULT_TITLES = { ja: '学校行事', en: 'School event' };
+
+const WARNING_CONFIDENCES = {
+  weekdayMismatch: 0.3,
+  ambiguousDateOrder: 0.35,
+  monthGuessed: 0.4,
+  pastDate: 0.4,
+  farFutureDate: 0.4,
+  titleMissing: 0.45,
+};
+const BASE_CONFIDENCE = 0.7;
+const EVIDENCE_CONFIDENCE = 0.1;
+
+function getWarning({ date, warning, isYearPrinted, title }, referenceDate) {
+  const dayOffset = date.epochDay - referenceDate.epochDay;
+  if (warning) return warning;
+  if (dayOffset < 0) return 'pastDate';
+  if (dayOffset > FAR_FUTURE_DAY_COUNT && !isYearPrinted) return 'farFutureDate';
+  return title ? null : 'titleMissing';
+}
+
+function scoreConfidence({ title, time, supplies, isConfirmed }) {
+  const evidence = [isConfirmed, EVENT_NAME.test(title), time !== null || supplies.length > 0];
+  return Number(
+    (BASE_CONFIDENCE + EVIDENCE_CONFIDENCE * evidence.filter(Boolean).length).toFixed(2),
+  );
+}
+
+/** Lower is more useful: upcoming before past, and events before rain dates and holidays. */
+function rankUsefulness({ date, title, role }, referenceDate) {
+  if (date.epochDay < referenceDate.epochDay) return 3;
+  if (title && PUBLIC_HOLIDAY.test(title)) return 2;
+  return role === 'rainDate' || !title ? 1 : 0;
+}
+
+function createCandidate(event, referenceDate, language) {
+  const warning = getWarning(event, referenceDate);
+  return {
+    dueDate: formatIsoDate(event.date),
+    title: truncateCharacters(event.title ?? DEFAULT_TITLES[language], MAX_TITLE_LENGTH).trim(),
+    supplies: event.supplies
+      .slice(0, MAX_SUPPLY_COUNT)
+      .map((label) => truncateCharacters(label, MAX_SUPPLY_LABEL_LENGTH).trim()),
+    time: event.time?.value ?? null,
+    confidence: warning ? WARNING_CONFIDENCES[warning] : scoreConfidence(event),
+    sourceFrame: event.frame,
+    warning,
+  };
+}
+
+const compareByDate = (first, second) => first.date.epochDay - second.date.epochDay;
+
+function selectMostUseful(events, referenceDate) {
+  if (events.length <= MAX_CANDIDATE_COUNT) return events;
+  const getDistance = ({ date }) => Math.abs(date.epochDay - referenceDate.epochDay);
+  return events
+    .map((event) => ({ event, rank: rankUsefulness(event, referenceDate) }))
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || getDistance(first.event) - getDistance(second.event),
+    )
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ event }) => event);
+}
+
+export function createCandidates(events, referenceDate, language) {
+  const keptEvents = selectMostUseful(events, referenceDate).sort(compareByDate);
+  return {
+    candidates: keptEvents.map((event) => createCandidate(event, referenceDate, language)),
+    omittedCount: events.length - keptEvents.length,
+  };
+}

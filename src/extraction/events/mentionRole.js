@@ -1,0 +1,51 @@
+import { FAR_FUTURE_DAY_COUNT } from '../dates/resolveDate';
+import { compilePattern } from '../text/patterns';
+import { CANCELLATION, DEADLINE_WORD, POSTPONEMENT, RAIN_WORD } from '../vocabulary';
+import { PAST_MARKERS as ENGLISH_PAST_MARKERS } from '../vocabulary/en/grammar';
+import { DEADLINE_VERBS } from '../vocabulary/ja/events';
+import * as ja from '../vocabulary/ja/grammar';
+
+const pattern = compilePattern('i');
+
+const PAST_TENSE = pattern`${ja.PAST_MARKERS}|(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}|\b${ENGLISH_PAST_MARKERS}\b`;
+const PAST_MODIFIER = pattern`^${ja.PAST_MODIFIERS}|^ last year`;
+const BIRTH_OR_REVISION =
+  /生年月日|例\)|\b(?:born|birth|rev\.?|revised|updated|as of)\b[^.]{0,20}$/i;
+const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に|$|\)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
+const DEADLINE_BEFORE = /\b(?:by|before|due(?: back| in)?(?: on)?|no later than)(?: \S+ on)?:? $/i;
+const MAX_PAST_DAY_COUNT = 366;
+
+/** Whether the date belongs to a report of something done, a birth date or the like. */
+export function isReport({ date, isYearPrinted }, { before, after, statement }, context) {
+  const dayOffset = date.epochDay - context.issueDate.epochDay;
+  if (dayOffset < -MAX_PAST_DAY_COUNT || BIRTH_OR_REVISION.test(before)) return true;
+  const isRolledForward = !isYearPrinted && dayOffset > FAR_FUTURE_DAY_COUNT;
+  const isMonthless = statement.dateGroups.every(
+    ({ tokens }) => tokens[0].month === null && tokens[0].weekday === null,
+  );
+  if (dayOffset > 0 && !isRolledForward && !isMonthless) return false;
+  if (PAST_MODIFIER.test(after)) return true;
+  if (!statement.isSentence) return /\blast (?:week|year)/i.test(before + after);
+  return PAST_TENSE.test(before + after) || (dayOffset < 0 && context.isIssueDatePrinted);
+}
+
+/** Returns 'event', 'deadline', 'rainDate', or 'cancelled' for a date that no longer holds. */
+export function getMentionRole({ before, after, statement, isLast, isFirst }) {
+  const labelRole = statement.label?.role;
+  if (labelRole === 'rainDate' || labelRole === 'deadline') return labelRole;
+  const ownsRow = !statement.isSentence && isFirst && before === '';
+  if (ownsRow)
+    return /^[^\t]{0,14}(?:締|〆|しめきり|期限)|^ ?まで/.test(after) || /\bdue\b/i.test(after)
+      ? 'deadline'
+      : 'event';
+  if (RAIN_WORD.test(before) || /^[^、\uE001]{0,3}予備日/.test(after)) return 'rainDate';
+  const isConditional = RAIN_WORD.test(after) || /場合|\bif\b/i.test(after);
+  const isMoved = !isLast && POSTPONEMENT.test(statement.text) && !RAIN_WORD.test(statement.text);
+  if (statement.isSentence && (isMoved || (CANCELLATION.test(after) && !isConditional)))
+    return 'cancelled';
+  const isDeadline =
+    DEADLINE_AFTER.test(after) ||
+    DEADLINE_BEFORE.test(before) ||
+    DEADLINE_WORD.test(before.slice(-40).replace(/due to/gi, ''));
+  return isDeadline ? 'deadline' : 'event';
+}

@@ -1,0 +1,107 @@
+import { foldText } from '../../utils/text';
+import { removeParentheses } from '../text/brackets';
+import { areKeysSimilar } from '../titles/compareTitles';
+import { TITLE_SOURCE } from './assignTitles';
+
+const RAIN_DATE_SUFFIXES = { ja: '(予備日)', en: ' (rain date)' };
+const SUPPLIES_TITLES = { ja: '持ち物', en: 'Things to bring' };
+
+/** A rain date takes the title of the event before it, and none of its supplies. */
+function titleRainDates(mentions, language) {
+  let mainMention = null;
+  for (const mention of mentions) {
+    if (mention.role === 'event' && mention.title) mainMention = mention;
+    if (mention.role !== 'rainDate' || !mainMention) continue;
+    mainMention.supplies.push(...mention.supplies.splice(0));
+    const isNamedInRow =
+      mainMention.title.source === TITLE_SOURCE.row &&
+      mainMention.statement.paragraph !== mention.statement.paragraph &&
+      mention.statement.index - mainMention.statement.index > 1;
+    if (isNamedInRow || (mention.statement.isSentence && mainMention.statement.isTableRow))
+      continue;
+    mention.title = {
+      text: removeParentheses(mainMention.title.text) + RAIN_DATE_SUFFIXES[language],
+      source: TITLE_SOURCE.context,
+    };
+    mention.titleKey = mainMention.titleKey;
+  }
+}
+
+function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, mentionCount) {
+  if (role === 'cancelled') return false;
+  if (isRelative) return supplies.length > 0 || title?.source >= TITLE_SOURCE.sentence;
+  if (title || supplies.length > 0) return true;
+  // An untitled row of a table or a list is an empty day.
+  const isEmptyRow = !statement.isSentence && !statement.label && !time && mentionCount > 2;
+  return role !== 'rainDate' && !statement.isTableRow && !isEmptyRow;
+}
+
+function isSameEvent(event, mention) {
+  if (!event.title || !mention.title || mention.statement.section.isReplySlip) return true;
+  if (areKeysSimilar(event.titleKey, mention.titleKey)) return true;
+  const sources = [event.title.source, mention.title.source];
+  if (sources.every((source) => source === TITLE_SOURCE.row)) return false;
+  return (
+    sources.includes(TITLE_SOURCE.context) ||
+    (event.role === mention.role &&
+      (event.role === 'deadline' ||
+        (event.section === mention.statement.section && !sources.includes(TITLE_SOURCE.row))))
+  );
+}
+
+function mergeInto(event, mention, { warning }) {
+  const isBetterTitle =
+    (mention.title?.source ?? 0) > (event.title?.source ?? 0) &&
+    !(event.title && mention.statement.section.isReplySlip);
+  if (isBetterTitle)
+    Object.assign(event, {
+      title: mention.title,
+      titleKey: mention.titleKey,
+      frame: mention.statement.frame,
+    });
+  if (mention.time && mention.time.rank > (event.time?.rank ?? 0)) event.time = mention.time;
+  event.supplies.push(...mention.supplies);
+  if (!warning) event.warning = null;
+}
+
+function removeDuplicateSupplies(supplies) {
+  const keys = new Set();
+  return supplies.filter((supply) => {
+    const key = foldText(removeParentheses(supply)).replace(/^お/, '');
+    return !keys.has(key) && keys.add(key);
+  });
+}
+
+/** Merges the mentions of each event. Returns `{ date, role, title, time, supplies, frame, warning }`. */
+export function mergeMentions(mentions, language) {
+  titleRainDates(mentions, language);
+  const eventsByDay = new Map();
+  for (const mention of mentions.filter((item) => isWorthKeeping(item, mentions.length))) {
+    const { role, title, titleKey, time, statement } = mention;
+    for (const resolved of mention.dates) {
+      const events = eventsByDay.get(resolved.date.epochDay) ?? [];
+      eventsByDay.set(resolved.date.epochDay, events);
+      const event =
+        events.find((other) => other.title && title && areKeysSimilar(other.titleKey, titleKey)) ??
+        events.find((other) => isSameEvent(other, mention));
+      if (event) mergeInto(event, mention, resolved);
+      else
+        events.push({
+          ...resolved,
+          role,
+          title,
+          titleKey,
+          time,
+          supplies: [...mention.supplies],
+          frame: statement.frame,
+          section: statement.section,
+          isTableRow: statement.isTableRow,
+        });
+    }
+  }
+  return [...eventsByDay.values()].flat().map((event) => ({
+    ...event,
+    title: event.title?.text ?? (event.isTableRow ? SUPPLIES_TITLES[language] : null),
+    supplies: removeDuplicateSupplies(event.supplies),
+  }));
+}

@@ -1,0 +1,81 @@
+import { isRelativeGroup } from '../dates/findDateGroups';
+import { readSupplies } from '../supplies/readSupplies';
+import { hasUnclosedBracket } from '../text/brackets';
+import { findTimes, selectStartTime } from '../times/findTimes';
+import { getMentionRole, isReport } from './mentionRole';
+
+export const DATE_MASK = '\uE001';
+
+const CLAUSE_BOUNDARY = /[、;]|,? (?:and|but|while|followed by|with) |, (?=[a-z])/g;
+
+/**
+ * One appearance of a date, or of a list of dates, on the page.
+ *
+ * @typedef {object} Mention
+ * @property {object[]} dates
+ * @property {string} role
+ * @property {string} text The part of the statement that belongs to this date, with DATE_MASK.
+ * @property {?object} time
+ * @property {string[]} supplies
+ * @property {?object} title `{ text, source }`.
+ */
+
+/** Returns the index in the text between two dates at which the second date's part starts. */
+function findBoundary(gap, statement, hasTitlesFirst) {
+  if (hasUnclosedBracket(gap)) return gap.lastIndexOf('(');
+  if (statement.isSentence) {
+    const boundaries = [...gap.matchAll(CLAUSE_BOUNDARY)].filter(({ index }) => index > 2);
+    return boundaries[0]?.index ?? (hasTitlesFirst ? 0 : gap.length);
+  }
+  const cueIndex = gap.search(/雨天|予備日|\brain date/i);
+  if (cueIndex >= 0) return cueIndex;
+  return hasTitlesFirst ? 0 : gap.length;
+}
+
+function splitAtDates(statement) {
+  const { text, dateGroups } = statement;
+  const hasTitlesFirst = dateGroups[0].start > 3 && text.length - dateGroups.at(-1).end < 8;
+  let start = 0;
+  return dateGroups.map((group, index) => {
+    const next = dateGroups[index + 1];
+    const end = next
+      ? group.end + findBoundary(text.slice(group.end, next.start), statement, hasTitlesFirst)
+      : text.length;
+    const part = {
+      statement,
+      group,
+      before: text.slice(start, group.start),
+      after: text.slice(group.end, end),
+      isFirst: index === 0,
+      isLast: !next,
+    };
+    start = end;
+    return part;
+  });
+}
+
+/** A bracketed "(~24日)" only ends the row's range. */
+function isRangeEnd({ before, isFirst }) {
+  return !isFirst && /(?:~|\buntil |\bthrough )$/.test(before);
+}
+
+/** @returns {Mention[]} */
+export function readMentions(statement, context) {
+  if (statement.dateGroups.length === 0) return [];
+  return splitAtDates(statement).flatMap((part) => {
+    const dates = part.group.dates.filter((date) => !isReport(date, part, context));
+    if (dates.length === 0 || isRangeEnd(part)) return [];
+    const text = part.before + DATE_MASK + part.after;
+    const role = getMentionRole(part);
+    return {
+      statement,
+      dates,
+      role,
+      text,
+      isRelative: isRelativeGroup(part.group),
+      time: role === 'deadline' ? null : selectStartTime(findTimes(text)),
+      supplies: readSupplies(text, statement),
+      title: null,
+    };
+  });
+}

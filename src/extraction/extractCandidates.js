@@ -1,0 +1,66 @@
+import { parseIsoDate } from './dates/calendar';
+import { createDateContext } from './dates/dateContext';
+import { resolvePageDates } from './dates/resolvePageDates';
+import { assignTitles } from './events/assignTitles';
+import { attachDetails } from './events/attachDetails';
+import { createCandidates } from './events/createCandidates';
+import { mergeMentions } from './events/mergeMentions';
+import { readMentions } from './events/readMentions';
+import { groupIntoSections } from './events/sections';
+import { assertInputSize } from './inputLimits';
+import { joinParagraphs } from './layout/paragraphs';
+import { readRows } from './layout/readRows';
+import { markHeadings, markLabelValues, markMonthHeadings } from './statements/markStructure';
+import { readStatements } from './statements/readStatements';
+import { filterBareDays, inferMissedDays } from './statements/scheduleRuns';
+import { containsJapanese } from './text/patterns';
+
+// Each refiner annotates the statements in place, and relies on the ones before it.
+const STATEMENT_REFINERS = [
+  markMonthHeadings,
+  markLabelValues,
+  filterBareDays,
+  inferMissedDays,
+  markHeadings,
+  groupIntoSections,
+];
+
+function detectLanguage(rows) {
+  const japaneseRowCount = rows.filter(({ printedText }) => containsJapanese(printedText)).length;
+  return japaneseRowCount > rows.length / 4 ? 'ja' : 'en';
+}
+
+/**
+ * Reads the events of one newsletter.
+ *
+ * @param {object} recognition ML Kit's result, or `{ text }` alone.
+ * @param {object} options
+ * @param {string} options.referenceDate The day of the scan, as YYYY-MM-DD.
+ * @param {?string} [options.region] The device's region code, the last resort for reading 3/4.
+ * @returns {{ candidates: object[], omittedCount: number }} Candidates sorted by date.
+ * @throws {InputTooLargeError}
+ */
+export function extractCandidates(recognition, { referenceDate: referenceText, region }) {
+  const referenceDate = parseIsoDate(referenceText);
+  if (!referenceDate)
+    throw new RangeError(`referenceDate=${referenceText} is not a date in the form YYYY-MM-DD`);
+  assertInputSize(recognition);
+
+  const rows = readRows(recognition).filter(({ text }) => text);
+  const language = detectLanguage(rows);
+  const statements = readStatements(joinParagraphs(rows));
+  for (const refine of STATEMENT_REFINERS) refine(statements);
+
+  const context = createDateContext(statements, {
+    referenceDate,
+    region,
+    isJapanese: language === 'ja',
+  });
+  resolvePageDates(statements, context);
+
+  const mentions = statements.flatMap((statement) => readMentions(statement, context));
+  for (const mention of mentions) mention.statement.section.mentions.push(mention);
+  assignTitles(mentions, statements);
+  attachDetails(mentions, statements);
+  return createCandidates(mergeMentions(mentions, language), referenceDate, language);
+}

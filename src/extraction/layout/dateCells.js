@@ -1,0 +1,29 @@
+import { findDateGroups, isBareGroup } from '../dates/findDateGroups';
+import { splitMarker } from '../text/labels';
+import { isSentence } from '../text/sentences';
+
+const DATE_START =
+  /^\W?\s?(?:\d|令和|[RH]\d|[A-Z][A-Za-z]{2,8}\.?,? (?:\d|[A-Z][A-Za-z]{2,8}\.? \d))/;
+
+function classify(text) {
+  if (/^\d{1,2}$/.test(text)) {
+    const day = Number(text);
+    return day >= 1 && day <= 31 ? { isBare: true, isAlone: true, day } : null;
+  }
+  if (!DATE_START.test(text)) return null;
+  const { body } = splitMarker(text);
+  const [group] = findDateGroups(body);
+  if (!group || group.start > 0) return null;
+  const isAlone = /^[\s~–:,.-]*(?:まで)?$/.test(body.slice(group.end));
+  if (!isAlone && isSentence(body)) return null;
+  return { isBare: isBareGroup(group), isAlone, day: group.tokens[0].day };
+}
+
+/**
+ * Sets `dateCell` on each line that starts with a date: `{ day, isBare, isAlone }`, where `isBare`
+ * means only a number, and `isAlone` that no text follows the date.
+ */
+export function markDateCells(lines) {
+  for (const line of lines) line.dateCell = classify(line.text);
+  return lines;
+}

@@ -1,0 +1,141 @@
+import { parseMonthHeading } from '../dates/monthHeading';
+import { parseWeekdayCell } from '../dates/names';
+import { getHeaderRole, parseLabel } from '../text/labels';
+import { isSentence } from '../text/sentences';
+import { findTimes } from '../times/findTimes';
+import { AUDIENCE, PLACE, SUPPLY_NAME } from '../vocabulary';
+import { findNearest, getCenterX, getCenterY } from './geometry';
+
+const MAX_TITLE_DISTANCE_RATIO = 14;
+const MAX_MONTH_CELL_LENGTH = 9;
+
+function isMostly(lines, predicate) {
+  return lines.filter(predicate).length > lines.length / 2;
+}
+
+function getDistance(first, second) {
+  return Math.max(0, first.left - second.right, second.left - first.right);
+}
+
+function inferRoleFromContent({ items }) {
+  if (isMostly(items, ({ text }) => parseWeekdayCell(text) !== null)) return 'weekday';
+  if (
+    isMostly(
+      items,
+      ({ text }) =>
+        text.length <= MAX_MONTH_CELL_LENGTH &&
+        /^(?:\d+月|[A-Za-z]+)$/.test(text) &&
+        parseMonthHeading(text),
+    )
+  )
+    return 'month';
+  if (
+    isMostly(
+      items,
+      ({ text }) => findTimes(text)[0]?.start === 0 && findTimes(text)[0].end >= text.length - 2,
+    )
+  )
+    return 'time';
+  if (isMostly(items, ({ text }) => text.length === 1 || AUDIENCE.test(text) || PLACE.test(text)))
+    return 'other';
+  return null;
+}
+
+/** Gives each header to the column nearest to it, because headers are often centered over left-aligned cells. */
+function attachHeaders(columns, headerLines, lineHeight) {
+  for (const header of headerLines) {
+    const getCost = (column) =>
+      getDistance(column, header) + Math.abs(getCenterX(column) - getCenterX(header)) / 100;
+    const column = findNearest(columns, getCost);
+    const isCloser =
+      !column.header || getDistance(column, header) < getDistance(column, column.header);
+    if (isCloser && getDistance(column, header) < MAX_TITLE_DISTANCE_RATIO * lineHeight)
+      column.header = header;
+  }
+}
+
+function isAlignedWithRows({ items }, { anchors }, lineHeight) {
+  const getOffset = (line, anchor) => Math.abs(getCenterY(line) - getCenterY(anchor));
+  const alignedCount = items.filter((line) =>
+    anchors.some((anchor) => getOffset(line, anchor) < 0.8 * lineHeight),
+  ).length;
+  return alignedCount >= Math.min(items.length / 2, anchors.length);
+}
+
+function inferRole(column, table, isRightSide) {
+  const { dateColumn, lineHeight, hasTitle, edgeColumn } = table;
+  const contentRole = inferRoleFromContent(column);
+  const headerRole = column.header && getHeaderRole(column.header.text);
+  if (contentRole === 'weekday' || contentRole === 'month') return contentRole;
+  if (headerRole) return headerRole === 'date' ? 'time' : headerRole;
+  const isNear = getDistance(column, edgeColumn) < MAX_TITLE_DISTANCE_RATIO * lineHeight;
+  if (!column.header && !(isNear && isAlignedWithRows(column, dateColumn, lineHeight))) return null;
+  if (contentRole) return contentRole;
+  if (!hasTitle) {
+    const isSingleRow = dateColumn.anchors.length === 1;
+    if (
+      !column.header &&
+      (isSingleRow || !isRightSide) &&
+      column.items.some(({ text }) => isSentence(text) || parseLabel(text))
+    )
+      return null;
+    return 'title';
+  }
+  if (column.header) return 'notes';
+  const isSupplyList = isMostly(
+    column.items,
+    ({ text }) => parseLabel(text)?.value || SUPPLY_NAME.test(text),
+  );
+  return isRightSide && isSupplyList && isMostly(column.items, ({ text }) => !/^[・•□]/.test(text))
+    ? 'notes'
+    : null;
+}
+
+/**
+ * Returns the columns on both sides of `dateColumn` that belong to its table, each with a `role`.
+ * The first column that does not belong, such as the page's other text column, ends the table.
+ */
+export function assignColumnRoles({
+  dateColumn,
+  sideColumns,
+  headerLines,
+  otherAnchors,
+  lineHeight,
+}) {
+  const ownColumn = { ...dateColumn };
+  attachHeaders([ownColumn, ...sideColumns], headerLines, lineHeight);
+  const isNumberColumn = dateColumn.anchors.every(({ dateCell }) => dateCell.isBare);
+  if (
+    isNumberColumn &&
+    ownColumn.header &&
+    !['date', 'weekday'].includes(getHeaderRole(ownColumn.header.text))
+  )
+    return [];
+
+  const hasOwnTitles = isMostly(dateColumn.anchors, ({ dateCell }) => !dateCell.isAlone);
+  const hasTitleHeader = sideColumns.some(
+    ({ header, items }) =>
+      header && getHeaderRole(header.text) === 'title' && !otherAnchors.has(items[0]),
+  );
+  const table = { dateColumn, lineHeight, hasTitle: hasOwnTitles || hasTitleHeader };
+  const columns = [];
+  for (const isRightSide of [true, false]) {
+    const side = sideColumns.filter(
+      (column) => getCenterX(column) > getCenterX(dateColumn) === isRightSide,
+    );
+    table.edgeColumn = dateColumn;
+    for (const column of isRightSide ? side : side.reverse()) {
+      const isOtherTable =
+        isMostly(column.items, (line) => otherAnchors.has(line)) &&
+        !['month', 'deadline', 'other'].includes(
+          column.header && getHeaderRole(column.header.text),
+        );
+      const role = isOtherTable ? null : inferRole(column, table, isRightSide);
+      if (!role) break;
+      columns.push({ ...column, role });
+      table.hasTitle ||= role === 'title';
+      table.edgeColumn = column;
+    }
+  }
+  return isNumberColumn && !table.hasTitle ? [] : columns;
+}

@@ -1,0 +1,103 @@
+import { findDateGroups } from '../dates/findDateGroups';
+import { uniteFrames } from '../layout/geometry';
+import { splitOutsideBrackets } from '../text/brackets';
+import {
+  INLINE_LABEL_BOUNDARY,
+  parseLabel,
+  parseNamedSuppliesLabel,
+  splitMarker,
+} from '../text/labels';
+import { findMatches } from '../text/patterns';
+import { isSentence, SENTENCE_BOUNDARY } from '../text/sentences';
+
+// Bounds the work on one statement. No real sentence or row is this long.
+const MAX_STATEMENT_LENGTH = 400;
+const STATEMENT_CHUNK = new RegExp(
+  `[^]{1,${MAX_STATEMENT_LENGTH}}(?=\\s|$)|[^]{${MAX_STATEMENT_LENGTH}}`,
+  'g',
+);
+
+/**
+ * A sentence, a schedule row, a heading, or a label with its value.
+ *
+ * @typedef {object} Statement
+ * @property {number} index Position on the page.
+ * @property {string} text Without its marker and label.
+ * @property {string} marker Its bullet or item number, or ''.
+ * @property {?object} label `{ role, name, subject }`.
+ * @property {boolean} isSentence
+ * @property {boolean} startsParagraph
+ * @property {object[]} dateGroups
+ */
+
+function splitAtLabels(text) {
+  const starts = findMatches(INLINE_LABEL_BOUNDARY, text)
+    .map((match) => match.index + 1)
+    // "What to bring:" must not split again before "bring:".
+    .filter((start, index, all) => {
+      const previous = splitMarker(text.slice(all[index - 1] ?? 0, start)).body;
+      return (
+        previous !== '' &&
+        parseLabel(splitMarker(text.slice(all[index - 1] ?? 0)).body)?.value.length !==
+          parseLabel(text.slice(start))?.value.length
+      );
+    });
+  return [0, ...starts].map((start, index) => text.slice(start, starts[index]).trim());
+}
+
+function splitParagraph(text) {
+  const chunks =
+    text.length > MAX_STATEMENT_LENGTH
+      ? splitOutsideBrackets(text, SENTENCE_BOUNDARY).flatMap((part) => part.match(STATEMENT_CHUNK))
+      : splitOutsideBrackets(text, SENTENCE_BOUNDARY);
+  return chunks.flatMap(splitAtLabels).filter(Boolean);
+}
+
+function readLabel(body) {
+  const label = parseLabel(body);
+  if (label) return label;
+  const named = /物|もの|bring|pack|list|need/i.test(body) && parseNamedSuppliesLabel(body);
+  return named &&
+    !isSentence(body.slice(0, body.length - named.value.length)) &&
+    !/\b(?:please|should|to|will)$/i.test(named.subject)
+    ? { role: 'supplies', name: '', ...named }
+    : null;
+}
+
+function getFrame({ lines, lineEnds }, start, end) {
+  if (lines.length === 1) return lines[0].frame;
+  return uniteFrames(
+    lines.filter((_, index) => lineEnds[index] > start && (lineEnds[index - 1] ?? 0) < end),
+  );
+}
+
+/** @returns {Statement[]} */
+export function readStatements(paragraphs) {
+  const statements = [];
+  for (const paragraph of paragraphs) {
+    let end = 0;
+    for (const part of splitParagraph(paragraph.text)) {
+      const start = paragraph.text.indexOf(part, end);
+      const startsParagraph = end === 0;
+      end = start + part.length;
+      const { marker, body } = splitMarker(part);
+      const label = readLabel(body);
+      const text = label ? label.value : body;
+      const hasFullStop = paragraph.text[end] === '。';
+      statements.push({
+        index: statements.length,
+        text,
+        marker: paragraph.text[start - 1] === '※' ? '※' : marker,
+        label,
+        isSentence: isSentence(text) || (hasFullStop && !label && /[をがはに]/.test(text)),
+        startsParagraph,
+        paragraph,
+        isTableRow: Boolean(paragraph.lines[0].isTableRow),
+        sizeRatio: paragraph.lines[0].sizeRatio ?? 1,
+        frame: getFrame(paragraph, start, end),
+        dateGroups: findDateGroups(text),
+      });
+    }
+  }
+  return statements;
+}

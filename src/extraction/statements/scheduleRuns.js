@@ -1,0 +1,79 @@
+import { isBareGroup } from '../dates/findDateGroups';
+import { parseWeekday } from '../dates/names';
+
+const MIN_RUN_LENGTH = 2;
+const MAX_SKIPPED_STATEMENT_COUNT = 4;
+const DAYS_PER_WEEK = 7;
+const WEEKDAY_ROW = /^\(?([日月火水木金土])\)?(?=\s|$)/;
+
+const getFirstToken = (statement) => statement.dateGroups[0]?.tokens[0];
+
+function isRowWithBareDay(statement) {
+  return statement.dateGroups.length > 0 && isBareGroup(statement.dateGroups[0]);
+}
+
+/** 1, 2, 3 … counts items, unless it runs on as only the rows of a whole month do. */
+function isItemNumbering(run) {
+  return (
+    run.length < 10 && run.every((statement, index) => getFirstToken(statement).day === index + 1)
+  );
+}
+
+function followsMonthHeading(statements, firstIndex) {
+  return statements
+    .slice(Math.max(0, firstIndex - MAX_SKIPPED_STATEMENT_COUNT), firstIndex)
+    .some(({ monthHeading }) => monthHeading);
+}
+
+/** Keeps a bare number as a day only in an ascending run of rows under a month heading. */
+export function filterBareDays(statements) {
+  const runs = [];
+  for (const statement of statements.filter(isRowWithBareDay)) {
+    const previous = runs.at(-1)?.at(-1);
+    const continuesRun =
+      previous &&
+      !statement.isSentence &&
+      statement.index - previous.index <= MAX_SKIPPED_STATEMENT_COUNT &&
+      !statements.slice(previous.index, statement.index).some(({ monthHeading }) => monthHeading) &&
+      getFirstToken(statement).day >= getFirstToken(previous).day;
+    if (continuesRun) runs.at(-1).push(statement);
+    else runs.push([statement]);
+  }
+  for (const run of runs) {
+    const [first] = run;
+    const isAfterDatedRow =
+      statements[first.index - 1]?.dateGroups[0]?.start === 0 && first.isTableRow;
+    const isUnderMonth =
+      statements[first.index - 1]?.monthHeading ||
+      (run.length >= MIN_RUN_LENGTH && followsMonthHeading(statements, first.index));
+    const isSchedule =
+      !first.label &&
+      !first.isSentence &&
+      (isAfterDatedRow || (isUnderMonth && (run.length === 1 || !isItemNumbering(run))));
+    if (!isSchedule) run.forEach((statement) => statement.dateGroups.shift());
+  }
+}
+
+/** Gives a row that shows only a weekday the day that follows from the row above. */
+export function inferMissedDays(statements) {
+  let previousToken = null;
+  for (const statement of statements.filter(({ startsParagraph }) => startsParagraph)) {
+    const match =
+      previousToken && statement.dateGroups.length === 0 && WEEKDAY_ROW.exec(statement.text);
+    if (match) {
+      const weekday = parseWeekday(match[1]);
+      const day =
+        previousToken.day +
+        ((weekday - previousToken.weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK) +
+        1;
+      const span = { start: 0, end: match[0].length };
+      statement.dateGroups.push({
+        ...span,
+        tokens: [{ ...span, year: null, month: null, day, weekday }],
+      });
+    }
+    const token = getFirstToken(statement);
+    previousToken =
+      token?.start === 0 && token.weekday !== null && token.day !== null ? token : null;
+  }
+}

@@ -1,0 +1,27 @@
+import { maskBrackets } from '../text/brackets';
+import { compilePattern, findMatches, getMatchEnd } from '../text/patterns';
+import { BRING_VERBS, LIST_TERMINATORS, NEGATIONS } from '../vocabulary/en/supplies';
+import { isKnownSupply, splitSupplyList } from './splitSupplyList';
+
+const pattern = compilePattern('i');
+
+const REQUEST = compilePattern('gi')`\b${BRING_VERBS}:? (?!to )`;
+const NEGATION = pattern`\b${NEGATIONS} (?:\w+ ){0,3}$`;
+const TERMINATOR = pattern`,? ${LIST_TERMINATORS}\b| [-–] |[\t\uE001]|,? (?:and )?${BRING_VERBS} |,? (?:is|are|will) `;
+const NON_SUPPLY =
+  /\b(?:child(?:ren)?|famil(?:y|ies)|friends?|siblings?|parents?|grandparents|everyone|questions|smiles?|volunteers?|helpers?|help|e-?mail|message|together|home|back|that|you|we|they)\b(?!')/i;
+
+/** Reads the things that a sentence asks for. In `text`, U+E001 stands for each date. */
+export function readEnglishSupplies(text) {
+  return findMatches(REQUEST, text).flatMap((match) => {
+    const before = text.slice(0, match.index);
+    if (NEGATION.test(before + match[0].replace(/^(?!will).*/, '').replace(/ .*/, ' '))) return [];
+    const rest = text.slice(getMatchEnd(match));
+    const listText = rest.slice(0, TERMINATOR.exec(maskBrackets(rest))?.index);
+    const items = splitSupplyList(listText).filter(
+      (item) => isKnownSupply(item) || !NON_SUPPLY.test(item.replace(/\(.*/, '')),
+    );
+    const isCertain = /bring|pack|BYO|send.*(?:in|with)/i.test(match[0]);
+    return isCertain || items.some(isKnownSupply) ? items : [];
+  });
+}

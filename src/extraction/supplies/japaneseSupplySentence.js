@@ -1,0 +1,44 @@
+import { maskBrackets } from '../text/brackets';
+import { compilePattern, findMatches, getMatchEnd } from '../text/patterns';
+import { BRING_ADVERBS, BRING_VERBS, NEGATIONS } from '../vocabulary/ja/supplies';
+import { isKnownSupply, splitSupplyList } from './splitSupplyList';
+
+const REQUEST = compilePattern(
+  'g',
+)`(?:([をがも])|の(?=ご?(?:用意|準備|持参))|(?=ご?持参))[、 ]?(?:${BRING_ADVERBS}[、 ]?)*(${BRING_VERBS})`;
+const NEGATION = compilePattern()`^[^、]{0,8}${NEGATIONS}|^[^、]{0,8}(?:ました|いただき、)`;
+const DEFINITION =
+  /(?:持ち物|もちもの|持って[く来]る(?:もの|物)|(?:用意|準備)する(?:もの|物)|必要な(?:もの|物))は、?(.+?)(?:です|になります|となります|$)/;
+const CLAUSE_END = compilePattern('g')`
+  ので|ため[にの]?、?|までに|(?<![ぁ-ゖ])(?:には?|から|で)、|として|ますが|ですが|[\t:]|\uE001の?[にはも]?
+  |(?:[^ぁ-ゖ、・と の]|[にでてとへ]|さん|ども|たち|とき)は(?!さみ|ちまき|き[な慣替])
+  |[をが][^、]{0,10}[^、][しりきみて]、|(?:さて|また|なお|当日|毎日|必ず|各自|ながら|よう|際|場合|上|うえ|方|さんに|様に)、|^(?:当日|毎日|必ず|各自で?|お子さ[んま]に)`;
+const ABSTRACT_NOUN =
+  /(?:協力|理解|連絡|確認|注意|記入|記名|提出|申し?込み?|予約|手続き|許可|印|心|気持ち|興味|関心|自信|目標|意識|責任|余裕|時間|こと|もの|物|準備|対応)$/;
+
+function readItemsBefore(text, maskedText, start, end) {
+  const lastClauseEnd = findMatches(CLAUSE_END, maskedText.slice(start, end)).at(-1);
+  const listStart = start + (lastClauseEnd ? getMatchEnd(lastClauseEnd) : 0);
+  return splitSupplyList(text.slice(listStart, end).replace(/^いつもの/, ''));
+}
+
+/** Reads the things that a sentence asks for. In `text`, U+E001 stands for each date. */
+export function readJapaneseSupplies(text) {
+  const definition = DEFINITION.exec(text);
+  if (definition) return splitSupplyList(definition[1]);
+  const maskedText = maskBrackets(text);
+  let start = 0;
+  return findMatches(REQUEST, maskedText).flatMap((match) => {
+    const items = readItemsBefore(text, maskedText, start, match.index);
+    start = getMatchEnd(match);
+    if (NEGATION.test(text.slice(match.index))) return [];
+    // 持たせる always takes an object to bring; 準備 and 必要 often take an abstract one.
+    const isCertain = /持|もた|もっ/.test(match[2]);
+    return items.filter(
+      (item) =>
+        isKnownSupply(item) ||
+        (!ABSTRACT_NOUN.test(item) &&
+          (isCertain || /用意/.test(match[2]) || items.some(isKnownSupply))),
+    );
+  });
+}

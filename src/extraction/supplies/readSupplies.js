@@ -1,0 +1,51 @@
+import { containsJapanese, findMatches } from '../text/patterns';
+import { EVENT_NAME } from '../vocabulary';
+import { readEnglishSupplies } from './englishSupplySentence';
+import { readJapaneseSupplies } from './japaneseSupplySentence';
+import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
+
+const REQUEST_HINT =
+  /[持用準忘必]|も[たっち]|bring|pack|send|need|require|BYO|come|ha[sv]|provide|forget|remember/i;
+const PARENTHESIZED = /\(([^()]+)\)/g;
+
+function readRequest(text) {
+  if (!REQUEST_HINT.test(text)) return [];
+  const read = containsJapanese(text) ? readJapaneseSupplies : readEnglishSupplies;
+  const outerItems = read(text.replace(/\([^()]*(?:持参|\bBYO|\bbring)[^()]*\)/gi, ''));
+  return outerItems.length > 0
+    ? outerItems
+    : findMatches(PARENTHESIZED, text).flatMap((match) => read(match[1]));
+}
+
+/** Reads "遠足(弁当)" and a row's further cells, where only known things count as supplies. */
+function readRowSupplies(text) {
+  const bracketedTexts = findMatches(PARENTHESIZED, text).map((match) => match[1]);
+  const laterCells = text
+    .replace(/^[\uE001\s]+/, '')
+    .split(/\t|(?<=[^ -~]) /)
+    .slice(1);
+  return [...bracketedTexts, ...laterCells]
+    .filter((part) => !EVENT_NAME.test(part) && !/なし|不要|\bwear\b/i.test(part))
+    .map((part) => splitSupplyList(part.replace(/^要|(?:あり|の日)$/g, '')))
+    .filter((items) => items.length > 0 && items.filter(isKnownSupply).length > items.length / 2)
+    .flat();
+}
+
+/** Returns the supplies in `text`, which is all or part of `statement` with U+E001 for each date. */
+export function readSupplies(text, statement) {
+  const { label, isSentence, marker, dateGroups, isTableRow } = statement;
+  if (label?.role === 'supplies') {
+    const requestedItems = isSentence ? readRequest(text) : [];
+    return requestedItems.length > 0
+      ? requestedItems
+      : splitSupplyList(text.replace(/\uE001/g, '').replace(/を?ご?持参$/, ''));
+  }
+  if (statement.isHeading) return [];
+  const requestedItems = readRequest(text);
+  if (requestedItems.length > 0 || isSentence || label) return requestedItems;
+  if (dateGroups.length > 0) return readRowSupplies(text);
+  const isListed = (marker !== '' && marker !== '※') || isTableRow || /[、,]/.test(text);
+  return isListed && !/\d円|[をがは]\S*[るうむく]$/.test(text) && isSupplyList(text)
+    ? splitSupplyList(text)
+    : [];
+}

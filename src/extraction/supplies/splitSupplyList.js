@@ -1,0 +1,70 @@
+import {
+  balanceParentheses,
+  maskBrackets,
+  removeParentheses,
+  splitOutsideBrackets,
+} from '../text/brackets';
+import { BULLETS } from '../text/labels';
+import { compilePattern, containsJapanese, HIRAGANA, JAPANESE } from '../text/patterns';
+import { isSentence } from '../text/sentences';
+import { EMPTY_VALUE, SUPPLY_NAME } from '../vocabulary';
+import { NEGATIONS } from '../vocabulary/ja/supplies';
+
+const pattern = compilePattern('g');
+
+const SEPARATOR = pattern`[、;\t${BULLETS}]|,(?!\d{3})|(?<!\d)/(?!\d)|\(\d{1,2}\)|(?<=^|\s)\d{1,2}[.)](?!\d)|(?<=[${JAPANESE}])\.`;
+const JAPANESE_CONJUNCTION = pattern`
+  (?<=[^${HIRAGANA}\s])と(?![うきしもこ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|及び|および|に加えて?|のほかに?`;
+const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
+const SPACE = / (?![\d(])/g;
+const LEADING_WORDS =
+  /^(?:(?:and|or|also|just|only|either) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
+const TRAILING_WORDS = /(?:など|等|です|\betc)?[\s.!。:]*$/;
+const NEGATED_ITEM = compilePattern(
+  'i',
+)`${NEGATIONS}|\bnot (?:needed|required|allowed)|\bprovided\b|^no\b`;
+const MAX_KNOWN_ITEM_LENGTH = 30;
+
+export function isKnownSupply(text) {
+  const name = removeParentheses(text);
+  return name.length <= MAX_KNOWN_ITEM_LENGTH && SUPPLY_NAME.test(name);
+}
+
+function splitAtSpaces(item, hasOtherSeparators) {
+  if (!containsJapanese(item) || !item.includes(' ')) return [item];
+  const words = splitOutsideBrackets(item, SPACE);
+  // A space also separates words in text for young children, and OCR adds stray ones.
+  const knownCount = words.slice(0, -1).filter(isKnownSupply).length;
+  return knownCount > 0 || (!hasOtherSeparators && words.length > 2) ? words : [words.join('')];
+}
+
+function cleanItem(item) {
+  return balanceParentheses(item)
+    .replace(LEADING_WORDS, '')
+    .replace(TRAILING_WORDS, '')
+    .replace(/^「(.*)」$/, '$1');
+}
+
+/** Splits a list into its items. Bracketed text stays whole, and negated items are left out. */
+export function splitSupplyList(text) {
+  const parts = splitOutsideBrackets(text, SEPARATOR);
+  return parts
+    .filter((part) => !NEGATED_ITEM.test(maskBrackets(part)) && !isSentence(part))
+    .flatMap((part) =>
+      splitOutsideBrackets(
+        part,
+        containsJapanese(part) ? JAPANESE_CONJUNCTION : ENGLISH_CONJUNCTION,
+      ),
+    )
+    .flatMap((part) => splitAtSpaces(part, parts.length > 1))
+    .map(cleanItem)
+    .filter(
+      (item) => /[^\s\d()~:×–ー-]|[$£]\d/.test(removeParentheses(item)) && !EMPTY_VALUE.test(item),
+    );
+}
+
+/** Whether at least half the items of an unlabelled `text` are known things to bring. */
+export function isSupplyList(text) {
+  const items = splitSupplyList(text);
+  return items.length > 0 && items.filter(isKnownSupply).length >= items.length / 2;
+}

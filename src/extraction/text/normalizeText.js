@@ -1,0 +1,77 @@
+import { convertKanjiNumerals } from './kanjiNumerals';
+import { compilePattern, containsJapanese, JAPANESE, KANJI } from './patterns';
+
+const WEEKDAY = '[日月火水木金土]';
+
+// NFKC would reduce these characters to plain digits or letters, so they are rewritten first.
+const MARKER_RULES = [
+  [/[①-⑳❶-❿➀-➉⑴-⒇](?=\s?[^\s)）、・])/g, ' •'],
+  [/[㊊-㊐]/g, '($&)'],
+];
+
+const CHARACTER_RULES = [
+  [/[\u200B-\u200D\u2060\uFEFF\uFE0F\u00AD]|\*\*/g, ''],
+  [/[〜∼⁓]/g, '~'],
+  [/[‐‑−]/g, '-'],
+  [/[‒—―]/g, '–'],
+  [/[‘’]/g, "'"],
+  [/[“”]/g, '"'],
+  [/⁄/g, '/'],
+  [/ ?[|│] ?/g, '\t'],
+  [/ {2,}/g, ' '],
+];
+
+const SPACED_OUT_WORD = compilePattern('g')`
+  (?<![${JAPANESE}]|\d ?(?=${WEEKDAY} (?![時程付])))
+  [${JAPANESE}](?: [${JAPANESE}])+(?![${JAPANESE}])`;
+const WEEKDAY_HEADER = new RegExp(`^${WEEKDAY}(?: ${WEEKDAY})+$`);
+
+const JAPANESE_RULES = [
+  [SPACED_OUT_WORD, (word) => (WEEKDAY_HEADER.test(word) ? word : word.replace(/ /g, ''))],
+  [/曰/g, '日'],
+  [/(?<=[ァ-ヺ])[一-](?=[ァ-ヺ])/g, 'ー'],
+  [compilePattern('g')`(?<![ァ-ヺぁ-ゖ])ー(?=[${KANJI}])(?<![\d)]ー)`, '一'],
+  [/(?<=\d)[Oo〇](?=[\d月日時分:])|(?<=\d:\d?)[Oo]/g, '0'],
+  [/(?<![A-Za-z])[lI](?=\d? ?[月日時]|\d[:/(])|(?<=[\d月])[lI](?=[\d月日(])/g, '1'],
+];
+
+const JAPANESE_DATE_RULES = [
+  [/(?<![\d/:.])([12]) ?(0) ?(\d) ?(\d)(?= ?[年・./])/g, '$1$2$3$4'],
+  [/(?<=月 ?[1-3]) (?=\d ?日)|(?<=(?:^|年 ?)1) (?=[0-2] ?月)|(?<=^[1-3]) (?=\d ?日 ?\()/g, ''],
+  [
+    /(?<=\d) (?=[年時分]|月 ?\d{1,2} ?日|月の|日 ?\(|日[にはまか])|(?<=\d ?月 ?\d{1,2}) (?=日)/g,
+    '',
+  ],
+  [/(?<=令和|平成|\d月(?= \d{1,2}(?:日|\())|\d年(?= \d{1,2}月)|\d時(?= \d{1,2}分)|午[前後]) /g, ''],
+  [/(?<=\d) ?([/:]) ?(?=\d{1,2}(?![\d日月]))/g, '$1'],
+  [
+    /(?<=[\d日]) ?[([〈<【{] ?([日月火水木金土])(?:曜日?)?(?: ?[・、,/]? ?[祝休]日?)? ?[)\]〉>】}]/g,
+    '($1)',
+  ],
+  [/(?<=\d日|\/\d{1,2}) ?(?:([日月火水木金土])(?:曜日?|\)|(?=\s|$)))/g, '($1)'],
+  [/(?<=[\d日]) ?\(([日月火水木金土])(?![)曜])(?![^()\s]{0,12}\))/g, '($1)'],
+  [/(?<=[\d日)])[ー一](?=\d{1,2}[日月/:時(])/g, '~'],
+];
+
+const ENGLISH_RULES = [
+  [/(?<=\d) (?=(?:st|nd|rd|th)\b)/g, ''],
+  [/(?<=\b\d)O(?=\b|th|:)|(?<=\d[:.]\d?)O(?=[O\d\s]|[ap]m|$)|(?<=\d[:.]O)O/g, '0'],
+  [/\b[lI](?=\d(?:\b|th))|(?<=\b\d)l(?=\b|st|th)/g, '1'],
+];
+
+function applyRules(text, rules) {
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+/** Returns one line in the single spelling that parsers expect. A tab separates cells. */
+export function normalizeText(rawText) {
+  if (/^\d+(?::\d+)?$/.test(rawText)) return rawText;
+  const text = applyRules(applyRules(rawText, MARKER_RULES).normalize('NFKC'), CHARACTER_RULES);
+  if (!containsJapanese(text))
+    return (/\d/.test(text) ? applyRules(text, ENGLISH_RULES) : text).trim();
+  const japaneseText = convertKanjiNumerals(applyRules(text.trim(), JAPANESE_RULES));
+  return /\d/.test(japaneseText) ? applyRules(japaneseText, JAPANESE_DATE_RULES) : japaneseText;
+}

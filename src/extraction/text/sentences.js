@@ -1,0 +1,23 @@
+import * as en from '../vocabulary/en/grammar';
+import * as ja from '../vocabulary/ja/grammar';
+import { removeParentheses } from './brackets';
+import { compilePattern, containsJapanese } from './patterns';
+
+const JAPANESE_PREDICATE = compilePattern()`${ja.PREDICATE_ENDINGS}[ねよか]?(?:[。!?♪、\s]|$)|。`;
+const ENGLISH_VERB = compilePattern('i')`\b${en.FINITE_VERBS}\b`;
+const MIN_SENTENCE_WORD_COUNT = 4;
+
+export const SENTENCE_BOUNDARY = compilePattern('g')`
+  。|(?<=[ぁ-ゖ])[!?]+(?![」』)])|\s?(?=※)(?<=.)(?!^)※
+  |(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]+"?\s+(?=["A-Z])`;
+
+export function countWords(text) {
+  return text.split(' ').length;
+}
+
+/** Tells a clause with a verb from a noun phrase, such as a heading or a schedule row. */
+export function isSentence(text) {
+  const outerText = removeParentheses(text);
+  if (containsJapanese(outerText)) return JAPANESE_PREDICATE.test(outerText);
+  return countWords(outerText) >= MIN_SENTENCE_WORD_COUNT - 1 && ENGLISH_VERB.test(outerText);
+}

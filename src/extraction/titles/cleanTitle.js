@@ -1,0 +1,40 @@
+import { balanceParentheses } from '../text/brackets';
+import { BULLETS } from '../text/labels';
+import { compilePattern } from '../text/patterns';
+import { AUDIENCE, GENERIC_HEADING, MASTHEAD_WORD, NOTICE_SUFFIX } from '../vocabulary';
+
+const DECORATION = String.raw`[\s${BULLETS}※#【】〈〉《》≪≫<>[\]~:;,、。./!?=→@&–_-]|[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF]`;
+const EDGE_DECORATION = compilePattern(
+  'g',
+)`^(?:${DECORATION}|\))+|(?<!${DECORATION})(?:${DECORATION}|\()+$`;
+const MAX_QUALIFIER_LENGTH = 10;
+
+function isQualifier(text) {
+  return (
+    text.length <= MAX_QUALIFIER_LENGTH &&
+    (AUDIENCE.test(text) || /^(?:\d|予備日)[^:時円]{0,4}$|予備日/.test(text))
+  );
+}
+
+/** Trims decoration and drops bracketed notes, except for a grade or class. */
+export function cleanTitle(text) {
+  const title = balanceParentheses(text.replace(EDGE_DECORATION, ''))
+    .replace(/ ?\(([^()]*)\)/g, (match, note) => (isQualifier(note) ? match : ' '))
+    .replace(/[【】〈〉《》]|\s+/g, ' ')
+    .replace(EDGE_DECORATION, '');
+  return title.replace(/^[「『"']([^「」]*)[」』"']$/, '$1');
+}
+
+/** Returns the event's name in a heading such as 遠足のお知らせ, or null if it names none. */
+export function readHeadingTitle(text) {
+  const heading = cleanTitle(
+    text.replace(/^(?:(?:令和|平成)?[\d元]+年度|20\d\d(?:[-/]\d+)?) ?/, ''),
+  );
+  if (GENERIC_HEADING.test(heading) || MASTHEAD_WORD.test(heading)) return null;
+  const title = cleanTitle(
+    heading
+      .replace(NOTICE_SUFFIX, '')
+      .replace(/^(?:保護者の(?:方|皆様)へ|reminder:|save the date:) ?/i, ''),
+  );
+  return title.length > 1 && !GENERIC_HEADING.test(title) ? title : null;
+}

@@ -1,0 +1,31 @@
+import { foldText } from '../../utils/text';
+import { removeParentheses } from '../text/brackets';
+
+const MIN_SHARED_BIGRAM_SHARE = 0.6;
+const MIN_KEY_LENGTH = 2;
+
+/** Returns the form of a title in which titles are compared. */
+export function createTitleKey(title) {
+  return foldText(removeParentheses(title).replace(/\b(?:the|our|to|of|and)\b|s\b/gi, '')).replace(
+    /[「」『』・、,.'"!&:の-]/g,
+    '',
+  );
+}
+
+export function containsKey(key, partKey) {
+  return partKey.length >= MIN_KEY_LENGTH && key.includes(partKey);
+}
+
+/** Whether two title keys name the same event, as 遠足 and 春の遠足 do. */
+export function areKeysSimilar(firstKey, secondKey) {
+  const [shorter, longer] =
+    firstKey.length < secondKey.length ? [firstKey, secondKey] : [secondKey, firstKey];
+  if (shorter.length < MIN_KEY_LENGTH) return false;
+  const step = /^[ -~]+$/.test(shorter) ? 4 : 2;
+  const grams = Array.from({ length: Math.max(1, shorter.length - step + 1) }, (_, index) =>
+    shorter.slice(index, index + step),
+  );
+  return (
+    grams.filter((gram) => longer.includes(gram)).length >= MIN_SHARED_BIGRAM_SHARE * grams.length
+  );
+}

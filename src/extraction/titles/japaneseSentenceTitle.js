@@ -1,0 +1,90 @@
+import { removeParentheses } from '../text/brackets';
+import { compilePattern, findMatches, getMatchEnd, HIRAGANA } from '../text/patterns';
+import { AUDIENCE, PLACE } from '../vocabulary';
+import * as ja from '../vocabulary/ja/events';
+import { DEADLINE_WORDS } from '../vocabulary/ja/grammar';
+import { cleanTitle } from './cleanTitle';
+
+const pattern = compilePattern();
+
+// Without a dictionary, a particle is recognized by the change of script on either side of it.
+const PARTICLE = 'について|として|にて|から|まで|より|ので|[はがにでともへ]';
+const WORD_OR_BOUNDARY = compilePattern('g')`
+  「[^」]*」|『[^』]*』|${ja.KANA_WORDS}
+  |([、,\s\uE001:!]|を|です|ます|ました|(?<![${HIRAGANA}]|^)(?:${PARTICLE})|(?:${PARTICLE})(?![${HIRAGANA}])|(?<=[きりびみ])[はがに]|のため)`;
+const MODIFIER = pattern`^.*(?:[^${HIRAGANA}](?:する|した|される|れる|いる|う|く|ちに待った|しい|な)|ている|ていた|いただく|する)(?=[^${HIRAGANA}]|お)(?!会|式)`;
+const LEADING_WORDS =
+  /^(?:の|[はもに](?![ぁ-ゖ])|いよいよ|また|なお|さて|そして|(?:今年度?|本年度?|毎年|恒例|次回|今回|来週|今週|今月|来月|[^の]*最後|[^の]*最初|初めて|はじめて|本校|本園|下|下記|別紙|同封|添付|次|予定)の|毎年)+/;
+const EVENT_ENDING = pattern`${ja.EVENT_NOUNS}[」』]?$`;
+const DEADLINE_ENDING = pattern`${ja.DEADLINE_NOUNS}[」』]?$`;
+const DEADLINE_SUFFIX = pattern`の?(?:提出)?${DEADLINE_WORDS}日?$`;
+const EVENT_PREDICATE = pattern`^${ja.EVENT_PREDICATES}`;
+const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時)?$|[てでしるたくい]$(?<!拾い|集い|つどい|払い)`;
+const MAX_PHRASE_LENGTH = 16;
+
+function splitPhrases(text) {
+  const phrases = [];
+  let start = 0;
+  for (const match of findMatches(WORD_OR_BOUNDARY, `${text}、`).filter((item) => item[1])) {
+    if (match.index > start)
+      phrases.push({
+        text: text.slice(start, match.index),
+        start,
+        following: text.slice(match.index),
+      });
+    start = getMatchEnd(match);
+  }
+  return phrases;
+}
+
+function trimPhrase(text) {
+  const quoted = /^(.*?)[「『](.+?)[」』]$/.exec(text);
+  if (quoted) return EVENT_ENDING.test(quoted[1]) ? text.replace(LEADING_WORDS, '') : quoted[2];
+  const phrase = text
+    .replace(MODIFIER, '')
+    .replace(LEADING_WORDS, '')
+    .replace(/(?:の(?:予定|際|日程|時間)|の?当日)$/, '');
+  return phrase.length > MAX_PHRASE_LENGTH ? phrase.replace(/^.*[^ぁ-ゖ]の(?=.{3})/, '') : phrase;
+}
+
+function scoreEventPhrase(name, { text, following }) {
+  const isEventNoun = EVENT_ENDING.test(name);
+  if (!isEventNoun && (PLACE.test(name) || AUDIENCE.test(name))) return 0;
+  const predicateScore = EVENT_PREDICATE.test(following)
+    ? 2
+    : Number(/^[はを]/.test(following)) / 2;
+  return (isEventNoun ? 3 : 0) + predicateScore + Number(/[」』]$/.test(text));
+}
+
+function scoreDeadlinePhrase(name, { text, following }) {
+  if (
+    /^[でに]/.test(following) &&
+    !following.startsWith('について') &&
+    !/^に(?:ご?記入|必要事項|回答|ご回答)/.test(following)
+  )
+    return 0;
+  return (
+    (DEADLINE_ENDING.test(name) || DEADLINE_SUFFIX.test(text) ? 3 : 0) +
+    Number(EVENT_ENDING.test(name)) * 2 +
+    Number(/^[はをが]/.test(following)) / 2
+  );
+}
+
+/**
+ * Returns `{ text, score }` for each noun phrase that may name the event or the thing that is due.
+ * In `sentence`, U+E001 stands for each date and time.
+ */
+export function listJapaneseNames(sentence, isDeadline) {
+  return splitPhrases(removeParentheses(sentence)).flatMap((phrase) => {
+    const name = trimPhrase(isDeadline ? phrase.text.replace(DEADLINE_SUFFIX, '') : phrase.text);
+    if (
+      name === '' ||
+      (NON_EVENT.test(name) && !(EVENT_ENDING.test(name) && !/^[こそ]の日$/.test(name)))
+    )
+      return [];
+    return {
+      text: cleanTitle(name),
+      score: (isDeadline ? scoreDeadlinePhrase : scoreEventPhrase)(name, phrase),
+    };
+  });
+}

@@ -1,0 +1,71 @@
+import { isSupplyList } from '../supplies/splitSupplyList';
+import { removeParentheses, splitOutsideBrackets } from '../text/brackets';
+import { compilePattern, containsJapanese } from '../text/patterns';
+import { isSentence } from '../text/sentences';
+import { findTimes } from '../times/findTimes';
+import { AUDIENCE, EMPTY_VALUE, EVENT_NAME, PLACE } from '../vocabulary';
+import * as ja from '../vocabulary/ja/grammar';
+import { cleanTitle } from './cleanTitle';
+
+const pattern = compilePattern('i');
+
+const FIELD_SEPARATOR =
+  /[\t\uE001→⇒]|\s[-–/]\s|–|\.{2,}|・{2,}|(?<!\d):|;|,\s(?=[a-z])|\s@\s?|!\s/g;
+const TIME_CUE = `(?:${ja.MEETING_WORDS}|${ja.RECEPTION_WORDS}|${ja.END_WORDS}|開始|開演|開会|出発)`;
+const WORDS_BEFORE_TIME = pattern`(?:,? ?\b(?:(?:starts?|starting|begins?|meet|from|at|by|between) )+|(?<=^|[\s(、])${TIME_CUE}[ :]?)$`;
+const WORDS_AFTER_TIME = pattern`^(?:頃|ごろ|から|より|まで|[~ ])*(?:\S{0,6}${TIME_CUE}(?=$|[\s)、]))?`;
+const FILLER = pattern`
+  ^(?:まで|までに|から|より|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
+const TRAILING_WORDS = /(?: (?:on|by|from|at|is|are)| (?:in|at) the [a-z ]+|まで|は)$/;
+const MAX_JAPANESE_TITLE_LENGTH = 18;
+const MAX_JOINED_TITLE_LENGTH = 24;
+
+function replaceTimesWithTabs(text) {
+  return findTimes(text).reduceRight(
+    (result, { start, end }) =>
+      `${result.slice(0, start).replace(WORDS_BEFORE_TIME, '')}\t${result.slice(end).replace(WORDS_AFTER_TIME, '')}`,
+    text,
+  );
+}
+
+/** Drops the place, the supplies and other notes that follow a Japanese title after a space. */
+function dropTrailingNotes(field) {
+  if (!containsJapanese(field)) return field;
+  const words = splitOutsideBrackets(field, / /g);
+  const noteIndex = words.findIndex(
+    (word, index) =>
+      isSentence(word) ||
+      (index > 0 &&
+        !EVENT_NAME.test(word) &&
+        (PLACE.test(word) || isSupplyList(word) || /持参|円|^[○×△◎-]$/.test(word))) ||
+      (index > 0 &&
+        words.slice(0, index + 1).join('').length > MAX_JAPANESE_TITLE_LENGTH &&
+        EVENT_NAME.test(words.slice(0, index).join(' '))),
+  );
+  return (noteIndex < 0 ? words : words.slice(0, noteIndex)).join(' ');
+}
+
+function isTitleField(field) {
+  return (
+    !FILLER.test(field) &&
+    !isSentence(field) &&
+    !(EMPTY_VALUE.test(field) && !/^no /i.test(field)) &&
+    (!PLACE.test(removeParentheses(field)) || EVENT_NAME.test(field))
+  );
+}
+
+/** Returns the title among the fields of a schedule row, or null. U+E001 stands for a date. */
+export function readRowTitle(text) {
+  const fields = splitOutsideBrackets(replaceTimesWithTabs(text), FIELD_SEPARATOR)
+    .map((field) => cleanTitle(dropTrailingNotes(field)).replace(TRAILING_WORDS, ''))
+    .filter(isTitleField);
+  const [first, second] = fields;
+  if (!first) return null;
+  if (AUDIENCE.test(first)) return second ? `${first} ${second}` : null;
+  const isSecondEvent =
+    second &&
+    containsJapanese(second) &&
+    EVENT_NAME.test(second) &&
+    first.length + second.length < MAX_JOINED_TITLE_LENGTH;
+  return isSecondEvent ? `${first}・${second}` : first;
+}

@@ -1,0 +1,52 @@
+import { anyOf } from '../../text/patterns';
+
+/** Labels of a notice's fields and headers of a table's columns, by the role of their value. */
+export const LABELS = {
+  supplies: anyOf`
+    (?:what|things|items) to (?:bring|pack|send)(?: (?:and|&) wear| along| in)?|(?:to |please )?(?:bring|pack)
+    what (?:you|they|your child|children|students)(?: will|'ll)? needs?|(?:packing|kit|supply|equipment|gear) list
+    (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|checklist|needed|BYO
+  `,
+  deadline: anyOf`(?:\w+ )?deadline|due(?: date| by)?|closing date|RSVP(?: by)?|(?:return|reply|pay) by`,
+  rainDate: anyOf`(?:rain|reserve|back-?up|wet weather) (?:date|day)`,
+  date: anyOf`when|dates?(?: (?:and|&) times?|/time)?|(?:event|trip|excursion|start) date|date of \w+|day`,
+  time: anyOf`(?:start |meeting |arrival |departure )?times?|depart(?:ure|s|ing)?|meet|arrive|leaving`,
+  title: anyOf`events?|what|activity|re|subject|excursion|trip`,
+  other: anyOf`
+    where|venue|location|place|destination|who|cost|price|fee|tickets|wear|what to wear|dress(?: code)?|uniform
+    clothing|transport(?:ation)?|travel|contact|return(?:ing| time)?|pick[- ]?up|dismissal|why|notes?|lunch|homework
+  `,
+};
+
+/** Column headers that are too common as words to be labels in running text. */
+export const COLUMN_HEADERS = {
+  month: anyOf`month`,
+  date: anyOf`date`,
+  weekday: anyOf`day`,
+  title: anyOf`(?:special |school )?(?:events?|activit(?:y|ies))|what's (?:on|happening)|happening|description|special|occasion`,
+  supplies: anyOf`remember|don't forget|needs?|wear ?(?:/|or|and) ?bring`,
+  notes: anyOf`notes?|details|reminders?|information|info|comments`,
+  other: anyOf`week|wk|years?(?: groups?)?|grades?|class(?:es)?|group|staff|teacher`,
+};
+
+/** Headings that name no event. */
+export const GENERIC_HEADINGS = anyOf`
+  (?:[\w']+ ){0,3}(?:dates|events|calendars?|diary|schedule|reminders?|notices|announcements|news|updates?|information|details|overview)
+  dates (?:for|to) .*|save the dates?|(?:also )?coming (?:up|soon).*|looking ahead|what's (?:on|happening|coming).*|upcoming.*
+  (?:this|next) (?:week|month|term)|.*at a glance|(?:a )?(?:note|message|word) from .*|from the .*|don't forget|please note
+  important|thank you|welcome(?: back)?|term \d|(?:autumn|spring|summer) term(?: \d+)?|you're invited
+`;
+
+/** Lines of a letterhead or a closing. */
+export const BOILERPLATE = anyOf`
+  ^(?:dear|hello|hi|yours|sincerely|(?:kind|warm|best) (?:regards|wishes)|regards|with (?:best|thanks)|many thanks|signed|signature|mrs?|ms|miss|dr)\b
+  (?:primary|elementary|junior|infant|middle|high|public|community|grammar|nursery) school$|\b(?:academy|elementary|primary|preschool|college)$
+  \b(?:head ?teacher|principal|tel|telephone|phone|fax|our ref)\b|@\w|www\.|^page \d|\b(?:road|street|lane|avenue)$
+`;
+export const MASTHEAD_WORDS = anyOf`
+  \b(?:newsletter|bulletin|news|issue|issued|edition|volume|vol|posted|published|updated|sent|printed|revised|rev|week (?:of|ending|\d+))\b
+`;
+
+export const NOTICE_SUFFIXES = anyOf` (?:information|info|reminder|notice|update|letter|details|news|is coming|is here|is back)`;
+
+export const REPLY_SLIP_MARKERS = anyOf`cut here|tear off|detach|^reply slip|return the bottom`;

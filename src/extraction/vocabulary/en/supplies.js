@@ -1,0 +1,32 @@
+import { anyOf } from '../../text/patterns';
+
+/** Things that children bring. They confirm an unlabelled item; a labelled list needs none. */
+export const SUPPLY_NOUNS = anyOf`
+  lunch(?:es|box)?|snack|drink|bottle|water|fruit|morning tea|plate|cup|mug|spoon|bowl|food|can|tin
+  hat|cap|coat|raincoat|jacket|waterproof|jumper|sweater|sweatshirt|fleece|shirt|shorts|trousers|pants|sock|glove|scarf|apron|smock
+  clothes|clothing|costume|outfit|uniform|kit|pyjamas|pajamas|swimsuit|swimwear|trunks|bathers|togs|goggles|towel|underwear
+  shoe|boot|gumboot|wellies|wellington|trainer|sneaker|sandal|slipper|helmet|glasses|sunglasses|umbrella
+  bag|backpack|rucksack|box|shoebox|container|jar|blanket|rug|pillow|cushion|chair|mat|torch|flashlight|teddy|bear|toy|stuffed animal
+  sunscreen|sun ?cream|sunblock|repellent|medication|medicine|inhaler|toothbrush|toothpaste|toiletries|tissue|wipe
+  pen|pencil|case|crayon|marker|ruler|eraser|scissors|glue|stick|calculator|notebook|folder|binder|clipboard|paper|book|diary
+  instrument|recorder|laptop|iPad|charger|headphones|camera|money|coin|cash|donation|envelope|card|ticket|photo|ID
+`;
+
+/** Precedes the things to bring in a sentence. */
+export const BRING_VERBS = anyOf`
+  (?:needs?|have|has) to (?:bring|pack|have|take)|bring(?: along| in| with (?:them|you))?|pack|BYO
+  send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))? with|send(?: in| along)?
+  (?:will|'ll|all|also|children|students|pupils|child|they|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
+  (?:sure|ensure)(?: that)? (?:your \w+|they|children|students) (?:has|have|brings?)|should have|please provide|provide (?:your \w+|them) with
+  (?:don't|do not) forget|remember
+`;
+
+/** Ends the list of things to bring in a sentence. */
+export const LIST_TERMINATORS = anyOf`
+  (?:to|into) (?:school|class|the|wear|keep|use|be|help|take|carry|put|change|sit|eat|drink|spend|buy|donate|read|enjoy)|on|by|for|from|so|as|because|since|if|when|which|that|but|in case|before|no later
+  with (?:them|you|their name|your child)|each (?:day|week|morning)|every|this|next|tomorrow|today|please|too|in (?:a|an|the|their|your)|at|and (?:wear|be|come|arrive|meet|join|enjoy|remember|make|we|you|they|will|should|do|don't|leave|label|dress)
+`;
+
+export const NEGATIONS = anyOf`not(?! forget)|no need|never|\w+n't(?! forget)|cannot|we will|we'll|school will`;
+
+export const EMPTY_VALUES = anyOf`none|nothing.*|n/?a|no .*|etc|tb[acd]|the following.*|following.*|these.*|it|them|this|see .*`;

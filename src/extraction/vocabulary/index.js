@@ -1,0 +1,45 @@
+// Patterns that combine both languages. A page may mix them, so no parser selects a language.
+import { compilePattern } from '../text/patterns';
+import * as enEvents from './en/events';
+import * as enGrammar from './en/grammar';
+import * as enLabels from './en/labels';
+import * as enSupplies from './en/supplies';
+import * as jaEvents from './ja/events';
+import * as jaGrammar from './ja/grammar';
+import * as jaLabels from './ja/labels';
+import * as jaSupplies from './ja/supplies';
+
+const pattern = compilePattern('i');
+
+function compileWords(japaneseWords, englishWords) {
+  return pattern`${japaneseWords}|\b${englishWords}\b`;
+}
+
+export const CANCELLATION = compileWords(jaGrammar.CANCELLATIONS, enGrammar.CANCELLATIONS);
+export const DEADLINE_WORD = compileWords(jaGrammar.DEADLINE_WORDS, enGrammar.DEADLINE_WORDS);
+export const END_WORD = compileWords(jaGrammar.END_WORDS, enGrammar.END_WORDS);
+export const MEETING_WORD = compileWords(jaGrammar.MEETING_WORDS, enGrammar.MEETING_WORDS);
+export const NOTIFICATION_WORD = compileWords(
+  jaGrammar.NOTIFICATION_WORDS,
+  enGrammar.NOTIFICATION_WORDS,
+);
+export const POSTPONEMENT = compileWords(jaGrammar.POSTPONEMENTS, enGrammar.POSTPONEMENTS);
+export const RAIN_WORD = compileWords(jaGrammar.RAIN_WORDS, enGrammar.RAIN_WORDS);
+export const RECEPTION_WORD = compileWords(jaGrammar.RECEPTION_WORDS, enGrammar.RECEPTION_WORDS);
+export const START_WORD = compileWords(jaGrammar.START_WORDS, enGrammar.START_WORDS);
+
+export const EVENT_NAME = pattern`${jaEvents.EVENT_NOUNS}(?:[」』\s(・、]|$)|\b${enEvents.EVENT_NOUNS}s?\b`;
+export const AUDIENCE = pattern`^(?:${jaEvents.AUDIENCES}(?:のみ|対象)?|${enEvents.AUDIENCES}(?: only)?)$`;
+export const PLACE = pattern`
+  ${jaEvents.PLACE_NOUNS}$|^(?:(?:in|at) )?(?:the )?(?:school |main |sports )?${enEvents.PLACE_NOUNS}$`;
+export const PUBLIC_HOLIDAY = pattern`^${jaEvents.PUBLIC_HOLIDAYS}$|${enEvents.PUBLIC_HOLIDAYS}`;
+
+export const BOILERPLATE = pattern`${jaLabels.BOILERPLATE}|${enLabels.BOILERPLATE}`;
+export const GENERIC_HEADING = pattern`^(?:${jaLabels.GENERIC_HEADINGS}|${enLabels.GENERIC_HEADINGS})$`;
+export const MASTHEAD_WORD = pattern`${jaLabels.MASTHEAD_WORDS}|${enLabels.MASTHEAD_WORDS}`;
+export const NOTICE_SUFFIX = pattern`(?:${jaLabels.NOTICE_SUFFIXES}|${enLabels.NOTICE_SUFFIXES})$`;
+export const REPLY_SLIP_MARKER = pattern`${jaLabels.REPLY_SLIP_MARKERS}|${enLabels.REPLY_SLIP_MARKERS}`;
+
+export const SUPPLY_NAME = pattern`
+  (?:${jaSupplies.SUPPLY_NOUNS} ?(?:\d+[^\d\s]{1,2}|など|等)?|\b${enSupplies.SUPPLY_NOUNS}(?:e?s)?)$`;
+export const EMPTY_VALUE = pattern`^(?:${jaSupplies.EMPTY_VALUES}|${enSupplies.EMPTY_VALUES})$`;
