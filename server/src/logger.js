@@ -1,7 +1,7 @@
 import pino from 'pino';
 
 /** Lists the logged properties, because a PostgreSQL error's `detail` and `where` quote rows. */
-export function serializeError({ name, code, stack }) {
+function serializeError({ name, code, stack }) {
   return { name, code, stack };
 }
 

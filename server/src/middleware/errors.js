@@ -6,7 +6,6 @@ const MAX_MESSAGE_LENGTH = 1000;
 function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   const { status, message } = error;
-  if (status === 401) return new ApiError('unknownToken', message);
   if (status === 404) return new ApiError('notFound', 'No route matches the request path');
   if (status === 413) {
     return new ApiError('bodyTooLarge', `The request body exceeds ${error.limit} bytes`);
@@ -23,11 +22,13 @@ export function rejectUnknownRoute() {
   throw new ApiError('notFound', 'No route matches the request path');
 }
 
-export function handleError(error, _request, response, _next) {
-  const { status, code, message, cause } = convertToApiError(error);
-  // Both are read by the request logger. Only a 5xx error has a cause: the message of a 4xx error
-  // can quote the request body.
-  response.locals.errorCode = code;
-  response.err = cause;
-  response.status(status).json({ code, message });
+export function createErrorHandler(logger) {
+  return function handleError(error, _request, response, _next) {
+    const { status, code, message, cause } = convertToApiError(error);
+    // Only a 5xx error has a cause. The message of a 4xx error can quote the request body.
+    if (cause) logger.error({ err: cause }, message);
+    // Read by the request logger and the limiter of code guesses.
+    response.locals.errorCode = code;
+    response.status(status).json({ code, message });
+  };
 }
