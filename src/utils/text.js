@@ -27,3 +27,8 @@ export function foldText(text) {
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
     );
 }
+
+/** Trims `text` and replaces each run of line breaks or control characters with one space. */
+export function toSingleLine(text) {
+  return text.replace(/\p{Cc}+/gu, ' ').trim();
+}

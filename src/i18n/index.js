@@ -1,0 +1,14 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en, ja } from '../../locales/features';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en: { translation: en }, ja: { translation: ja } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  showSupportNotice: false,
+  interpolation: { escapeValue: false },
+});
