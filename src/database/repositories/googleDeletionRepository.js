@@ -1,0 +1,8 @@
+import { createRepository } from './createRepository';
+
+export const googleDeletionRepository = createRepository({
+  table: 'google_deletions',
+  columns: {
+    id: 'id',
+  },
+});

@@ -1,0 +1,11 @@
+/** An event without supplies is never "all packed". */
+export function getPackingProgress(supplies) {
+  const totalCount = supplies.length;
+  const checkedCount = supplies.filter((supply) => supply.checked).length;
+  return {
+    totalCount,
+    checkedCount,
+    remainingCount: totalCount - checkedCount,
+    isAllPacked: totalCount > 0 && checkedCount === totalCount,
+  };
+}

@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getEventChild } from '../../domain/children';
+import { compareStrings, groupBy } from '../../utils/collections';
+import { selectChildren } from './childSelectors';
+
+const NO_EVENTS = [];
+
+// Within a day, timed events come first.
+const compareEvents = (first, second) =>
+  compareStrings(first.dueDate, second.dueDate) ||
+  compareStrings(first.time ?? '24:00', second.time ?? '24:00') ||
+  compareStrings(first.title, second.title) ||
+  compareStrings(first.id, second.id);
+
+export const selectEvent = (state, eventId) => state.events[eventId];
+
+/** All events, in chronological order. */
+export const selectEvents = createSelector([(state) => state.events], (eventsById) =>
+  Object.values(eventsById).sort(compareEvents),
+);
+
+export const selectEventsByDate = createSelector([selectEvents], (events) =>
+  groupBy(events, (event) => event.dueDate),
+);
+
+export const selectEventsOn = (state, date) => selectEventsByDate(state).get(date) ?? NO_EVENTS;
+
+/** The events due on or after `date`, in chronological order. */
+export const selectEventsFrom = createSelector([selectEvents, (_, date) => date], (events, date) =>
+  events.filter((event) => event.dueDate >= date),
+);
+
+/** The `{ id, name, color }` that `event` is shown with, or null. */
+export const selectEventChild = createSelector(
+  [(_, event) => event, selectChildren],
+  getEventChild,
+);
+
+export const selectEventsOfChild = createSelector(
+  [selectEvents, selectChildren, (_, childId) => childId],
+  (events, children, childId) =>
+    events.filter((event) => getEventChild(event, children)?.id === childId),
+);

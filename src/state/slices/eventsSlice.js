@@ -1,0 +1,3 @@
+import { createRecordSlice } from './createRecordSlice';
+
+export default createRecordSlice('events', 'deletedEvents');

@@ -1,0 +1,41 @@
+import { getChildAssignment } from '../../domain/children';
+import { buildEventDeletion } from '../../domain/eventChanges';
+import { reviseRecord } from '../../domain/records';
+import { toSingleLine } from '../../utils/text';
+import { selectChild } from '../selectors/childSelectors';
+import { selectEventsOfChild } from '../selectors/eventSelectors';
+import { commitChanges } from './commitChanges';
+
+/** Adds a child, or updates the one with this `id`. */
+export const saveChild = ({ id, name, color }) =>
+  commitChanges((state) => {
+    const createdAt = selectChild(state, id)?.createdAt ?? new Date().toISOString();
+    // Received events match their child by name, so a rename has to link them by id.
+    const nameMatchedEvents = selectEventsOfChild(state, id).filter((event) => !event.childId);
+    return {
+      children: [{ id, name: toSingleLine(name), color, createdAt }],
+      events: nameMatchedEvents.map((event) => ({ ...event, ...getChildAssignment(id) })),
+    };
+  });
+
+/**
+ * Deletes a child and, in the same transaction, deletes its events or moves them to
+ * `targetChildId` (null keeps them without a child).
+ */
+export const deleteChild = (
+  childId,
+  { deleteEvents = false, deleteFromGoogle = false, targetChildId = null } = {},
+) =>
+  commitChanges((state) => {
+    const events = selectEventsOfChild(state, childId);
+    const eventChanges = deleteEvents
+      ? buildEventDeletion(events, deleteFromGoogle)
+      : { events: events.map((event) => reviseRecord(event, getChildAssignment(targetChildId))) };
+    return {
+      ...eventChanges,
+      newsletters: Object.values(state.newsletters)
+        .filter((newsletter) => newsletter.childId === childId)
+        .map((newsletter) => ({ ...newsletter, childId: deleteEvents ? null : targetChildId })),
+      deletedChildren: [selectChild(state, childId)],
+    };
+  });

@@ -1,0 +1,3 @@
+export const stopSharing = () => async () => {};
+
+export const eraseSharingCredentials = () => async () => {};

@@ -1,0 +1,3 @@
+export async function readSharingState() {
+  return null;
+}
