@@ -1,0 +1,3 @@
+export function redirectSystemPath({ path }) {
+  return path;
+}

@@ -1,0 +1,91 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import EventCard from '../../components/EventCard';
+import ListHeading from '../../components/ListHeading';
+import { useToday } from '../../hooks/useToday';
+import { formatDate } from '../../i18n/format';
+import {
+  selectMatchingEvents,
+  selectMatchingNewsletters,
+} from '../../state/selectors/searchSelectors';
+import { spacing } from '../../styles/theme';
+import { groupBy } from '../../utils/collections';
+import { getMonth } from '../../utils/dates';
+import MatchExcerpt from './MatchExcerpt';
+
+function groupByMonth(events, today, showsPast) {
+  const periodEvents = showsPast
+    ? events.filter((event) => event.dueDate < today).reverse()
+    : events.filter((event) => event.dueDate >= today);
+  const groups = groupBy(periodEvents, (event) => getMonth(event.dueDate));
+  return Array.from(groups, ([month, data]) => ({ key: month, data }));
+}
+
+export default function EventList({ query, showsPast, onShowNewsletters }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { bottom } = useSafeAreaInsets();
+  const events = useSelector((state) => selectMatchingEvents(state, query));
+  const newsletterCount = useSelector((state) =>
+    query ? selectMatchingNewsletters(state, query).length : 0,
+  );
+  const sections = useMemo(
+    () => groupByMonth(events, today, showsPast),
+    [events, today, showsPast],
+  );
+  const emptyKey = `allEvents.empty.${showsPast ? 'past' : 'upcoming'}${query ? 'Search' : ''}`;
+
+  return (
+    <SectionList
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xxl }]}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.heading}>
+          <ListHeading
+            title={formatDate(t, `${section.key}-01`, 'yearMonth')}
+            detail={query && t('allEvents.resultCount', { count: section.data.length })}
+          />
+        </View>
+      )}
+      renderItem={({ item: event }) => (
+        <View style={styles.item}>
+          <EventCard event={event}>
+            {query ? <MatchExcerpt event={event} query={query} /> : null}
+          </EventCard>
+        </View>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          illustration={query ? 'emptySearch' : 'emptyCalendar'}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
+        />
+      }
+      ListFooterComponent={
+        newsletterCount > 0 && (
+          <Button
+            variant="tonal"
+            icon="text-search"
+            label={t('allEvents.newsletterMatches', { count: newsletterCount })}
+            style={styles.heading}
+            onPress={onShowNewsletters}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  heading: { marginVertical: 10 },
+  item: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,3 @@
+export function createBackgroundTask() {
+  return { define() {} };
+}
