@@ -1,0 +1,3 @@
+export function createBrowserPhotoStore() {
+  return { async deleteAllPhotos() {} };
+}

@@ -1,0 +1,3 @@
+export function createFakeBackgroundTask() {
+  return { define() {} };
+}

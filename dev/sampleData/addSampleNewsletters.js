@@ -1,0 +1,3 @@
+export function addSampleNewsletters() {
+  return async () => {};
+}

@@ -1,0 +1,3 @@
+export function createFakePhotoStore() {
+  return { async deleteAllPhotos() {} };
+}
