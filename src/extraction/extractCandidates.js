@@ -6,19 +6,26 @@ import { attachDetails } from './events/attachDetails';
 import { createCandidates } from './events/createCandidates';
 import { mergeMentions } from './events/mergeMentions';
 import { readMentions } from './events/readMentions';
-import { groupIntoSections } from './events/sections';
+import { addMentionsToSections, groupIntoSections } from './events/sections';
 import { assertInputSize } from './inputLimits';
 import { joinParagraphs } from './layout/paragraphs';
 import { readRows } from './layout/readRows';
-import { markHeadings, markLabelValues, markMonthHeadings } from './statements/markStructure';
+import {
+  markHeadings,
+  markLabelValues,
+  markMonthHeadings,
+  markNumberedFields,
+} from './statements/markStructure';
 import { readStatements } from './statements/readStatements';
-import { filterBareDays, inferMissedDays } from './statements/scheduleRuns';
+import { dropPageNumbers, filterBareDays, inferMissedDays } from './statements/scheduleRuns';
 import { containsJapanese } from './text/patterns';
 
 // Each refiner annotates the statements in place, and relies on the ones before it.
 const STATEMENT_REFINERS = [
   markMonthHeadings,
+  markNumberedFields,
   markLabelValues,
+  dropPageNumbers,
   filterBareDays,
   inferMissedDays,
   markHeadings,
@@ -59,8 +66,8 @@ export function extractCandidates(recognition, { referenceDate: referenceText, r
   resolvePageDates(statements, context);
 
   const mentions = statements.flatMap((statement) => readMentions(statement, context));
-  for (const mention of mentions) mention.statement.section.mentions.push(mention);
-  assignTitles(mentions, statements);
+  addMentionsToSections(mentions);
+  assignTitles(mentions);
   attachDetails(mentions, statements);
   return createCandidates(mergeMentions(mentions, language), referenceDate, language);
 }

@@ -7,6 +7,8 @@ const HEADER_STATEMENT_COUNT = 10;
 const FOOTER_STATEMENT_COUNT = 4;
 // A newsletter may be handed out a few days before the date that it bears.
 const MAX_ISSUE_LEAD_DAY_COUNT = 4;
+const ONLY_TIME = /^(?:[\s\d():,.-]|at|[ap]m)*$/i;
+const EVENT_NAME_LENGTH = 12;
 const MAX_ISSUE_AGE_DAY_COUNT = 60;
 
 /** Returns a positive weight if `token` shows that the day comes first, a negative one if not. */
@@ -27,45 +29,45 @@ function inferDateOrder(statements, region) {
   return { isDayFirst, isOrderKnown: false };
 }
 
-function readIssueDate(statement, index, statements, context) {
-  const { dateGroups, text, label, isSentence, isTableRow } = statement;
-  if (dateGroups.length !== 1 || isSentence || isTableRow) return null;
+/** Returns how many days after the scan the line's date may be if it is the issue date, or null. */
+function getMaxIssueLead(statement, statementCount) {
+  const { dateGroups, text, label, index, next } = statement;
   const [{ start, end, tokens }] = dateGroups;
   const isInHeader = index < HEADER_STATEMENT_COUNT;
-  if (tokens[0].month === null || (label && !(isInHeader && /^date$/i.test(label.name))))
-    return null;
+  if (label)
+    return isInHeader && /^(?:date|日付)$/i.test(label.name) && next?.label?.role !== 'time'
+      ? 0
+      : null;
 
   const otherText = (text.slice(0, start) + text.slice(end)).trim();
-  const hasMastheadWord = MASTHEAD_WORD.test(otherText);
+  if (MASTHEAD_WORD.test(otherText)) return MAX_ISSUE_LEAD_DAY_COUNT;
   const hasYear = tokens[0].year !== null || tokens[0].eraYear !== undefined;
-  const isAtEdge = isInHeader || index >= statements.length - FOOTER_STATEMENT_COUNT;
-  const isAlone = !/[^\s\d():,.-]/.test(otherText);
-  const isLetterhead = BOILERPLATE.test(otherText) && !EVENT_NAME.test(otherText);
-  const isMasthead =
-    hasYear &&
-    isInHeader &&
-    start > 0 &&
-    !EVENT_NAME.test(otherText) &&
-    !DEADLINE_WORD.test(otherText);
-  if (!hasMastheadWord && !isMasthead && !((isAlone || isLetterhead) && (isAtEdge || hasYear)))
-    return null;
+  const isAlone = ONLY_TIME.test(otherText);
+  const namesEvent =
+    EVENT_NAME.test(otherText.slice(-EVENT_NAME_LENGTH)) || DEADLINE_WORD.test(otherText);
+  const isLetterhead =
+    isAlone || (BOILERPLATE.test(otherText) && !(namesEvent && start === 0 && !hasYear));
+  if (hasYear && isInHeader && (isLetterhead || (start > 0 && !namesEvent)))
+    return MAX_ISSUE_LEAD_DAY_COUNT;
+  if (hasYear && isInHeader) return namesEvent ? null : 0;
+  const isInFooter = index >= statementCount - FOOTER_STATEMENT_COUNT;
+  return isLetterhead && (hasYear || isInHeader || isInFooter) ? 0 : null;
+}
 
-  const date = resolveFullDate(tokens[0], context)?.date;
-  if (!date) return null;
-  const leadDayCount = date.epochDay - context.baseDate.epochDay;
-  const maxLeadDayCount =
-    hasMastheadWord || (hasYear && isInHeader && !label) ? MAX_ISSUE_LEAD_DAY_COUNT : 0;
-  return leadDayCount <= maxLeadDayCount ? date : null;
+function readIssueDate(statement, statementCount, context) {
+  const { dateGroups, isSentence, isTableRow } = statement;
+  if (dateGroups.length !== 1 || isSentence || isTableRow) return null;
+  const [token] = dateGroups[0].tokens;
+  const maxLeadDayCount = token.month === null ? null : getMaxIssueLead(statement, statementCount);
+  const date = maxLeadDayCount !== null && resolveFullDate(token, context)?.date;
+  return date && date.epochDay - context.baseDate.epochDay <= maxLeadDayCount ? date : null;
 }
 
 /** Returns the page's DateContext, and in `issueStatements` the lines that print its issue date. */
 export function createDateContext(statements, { referenceDate, region, isJapanese }) {
   const context = { baseDate: referenceDate, isJapanese, ...inferDateOrder(statements, region) };
   const issues = statements
-    .map((statement, index) => ({
-      statement,
-      date: readIssueDate(statement, index, statements, context),
-    }))
+    .map((statement) => ({ statement, date: readIssueDate(statement, statements.length, context) }))
     .filter(({ date }) => date);
   // A footer may print an older date, such as a form's revision.
   const issueDate =

@@ -92,7 +92,8 @@ export function resolvePageDates(statements, context) {
   const state = { scheduleMonth: null, scheduleDay: 0, isUnderHeading: false };
   for (const statement of statements) {
     if (statement.monthHeading) enterMonthHeading(statement, state, context);
-    if (context.issueStatements.has(statement)) statement.dateGroups = [];
+    if (context.issueStatements.has(statement))
+      Object.assign(statement, { text: '', dateGroups: [] });
     for (const group of statement.dateGroups) {
       group.dates = resolveGroup(group, statement, state, context);
       if (group.dates.length === 0) continue;

@@ -8,11 +8,14 @@ import * as ja from '../vocabulary/ja/grammar';
 const pattern = compilePattern('i');
 
 const PAST_TENSE = pattern`${ja.PAST_MARKERS}|(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}|\b${ENGLISH_PAST_MARKERS}\b`;
+const NON_PAST = /ます|です|ください|\b(?:will|is|are|please|must|should|due)\b/i;
+const PAST_CLAUSE = pattern`^[^、]*(?:、[^、]*)?(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}$`;
 const PAST_MODIFIER = pattern`^${ja.PAST_MODIFIERS}|^ last year`;
 const BIRTH_OR_REVISION =
   /生年月日|例\)|\b(?:born|birth|rev\.?|revised|updated|as of)\b[^.]{0,20}$/i;
-const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に|$|\)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
-const DEADLINE_BEFORE = /\b(?:by|before|due(?: back| in)?(?: on)?|no later than)(?: \S+ on)?:? $/i;
+const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に(?!.{0,6}(?:登[校園]|集合|来て|お越し))|$|\)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
+const DEADLINE_BEFORE =
+  /\b(?:by|before|due(?: back| in)?(?: on)?|no later than|(?:orders|entries|bookings|applications|nominations|registrations?|sales|store) (?:will )?closes?(?: on)?)(?: \S+ on)?:? $/i;
 const MAX_PAST_DAY_COUNT = 366;
 
 /** Whether the date belongs to a report of something done, a birth date or the like. */
@@ -21,12 +24,17 @@ export function isReport({ date, isYearPrinted }, { before, after, statement }, 
   if (dayOffset < -MAX_PAST_DAY_COUNT || BIRTH_OR_REVISION.test(before)) return true;
   const isRolledForward = !isYearPrinted && dayOffset > FAR_FUTURE_DAY_COUNT;
   const isMonthless = statement.dateGroups.every(
-    ({ tokens }) => tokens[0].month === null && tokens[0].weekday === null,
+    ({ tokens }) => tokens[0].month === null && tokens[0].day !== null,
   );
-  if (dayOffset > 0 && !isRolledForward && !isMonthless) return false;
+  if (dayOffset > 0 && !isRolledForward)
+    return isMonthless && (PAST_MODIFIER.test(after) || PAST_CLAUSE.test(after));
   if (PAST_MODIFIER.test(after)) return true;
   if (!statement.isSentence) return /\blast (?:week|year)/i.test(before + after);
-  return PAST_TENSE.test(before + after) || (dayOffset < 0 && context.isIssueDatePrinted);
+  return (
+    PAST_TENSE.test(before + after) ||
+    (dayOffset < 0 &&
+      (context.isIssueDatePrinted || !NON_PAST.test(before + after) || /\bour $/i.test(before)))
+  );
 }
 
 /** Returns 'event', 'deadline', 'rainDate', or 'cancelled' for a date that no longer holds. */

@@ -1,7 +1,8 @@
 import { foldText } from '../../utils/text';
 import { removeParentheses } from '../text/brackets';
-import { areKeysSimilar } from '../titles/compareTitles';
-import { TITLE_SOURCE } from './assignTitles';
+import { areKeysSimilar, createTitleKey } from '../titles/compareTitles';
+import { BIRTHDAY_HEADING, EVENT_NAME } from '../vocabulary';
+import { TITLE_SOURCE } from './title';
 
 const RAIN_DATE_SUFFIXES = { ja: '(予備日)', en: ' (rain date)' };
 const SUPPLIES_TITLES = { ja: '持ち物', en: 'Things to bring' };
@@ -28,7 +29,9 @@ function titleRainDates(mentions, language) {
 }
 
 function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, mentionCount) {
-  if (role === 'cancelled') return false;
+  const isBirthday =
+    BIRTHDAY_HEADING.test(statement.section.heading?.text) && !EVENT_NAME.test(title?.text);
+  if (role === 'cancelled' || isBirthday) return false;
   if (isRelative) return supplies.length > 0 || title?.source >= TITLE_SOURCE.sentence;
   if (title || supplies.length > 0) return true;
   // An untitled row of a table or a list is an empty day.
@@ -39,6 +42,13 @@ function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, 
 function isSameEvent(event, mention) {
   if (!event.title || !mention.title || mention.statement.section.isReplySlip) return true;
   if (areKeysSimilar(event.titleKey, mention.titleKey)) return true;
+  const { section } = mention.statement;
+  if (
+    section.title &&
+    event.section !== section &&
+    areKeysSimilar(event.titleKey, createTitleKey(section.title))
+  )
+    return event.role === mention.role;
   const sources = [event.title.source, mention.title.source];
   if (sources.every((source) => source === TITLE_SOURCE.row)) return false;
   return (

@@ -4,7 +4,7 @@ import { hasUnclosedBracket } from '../text/brackets';
 import { findTimes, selectStartTime } from '../times/findTimes';
 import { getMentionRole, isReport } from './mentionRole';
 
-export const DATE_MASK = '\uE001';
+const DATE_MASK = '\uE001';
 
 const CLAUSE_BOUNDARY = /[、;]|,? (?:and|but|while|followed by|with) |, (?=[a-z])/g;
 

@@ -2,7 +2,7 @@ import { readHeadingTitle } from '../titles/cleanTitle';
 import { EVENT_NAME, NOTICE_SUFFIX, REPLY_SLIP_MARKER } from '../vocabulary';
 
 function createSection(heading, previous, isReplySlip) {
-  const title = heading && !heading.monthHeading ? readHeadingTitle(heading.text) : null;
+  const title = heading ? readHeadingTitle(heading.text) : null;
   const isNotice =
     title !== null && NOTICE_SUFFIX.test(heading.text.replace(/\s?\(.*\)$|[】〉》>]$/, ''));
   const isEventName = title !== null && EVENT_NAME.test(title);
@@ -13,8 +13,8 @@ function createSection(heading, previous, isReplySlip) {
     isEventName,
     isReplySlip,
     previous,
-    statements: [],
     mentions: [],
+    mentionCounts: {},
   };
 }
 
@@ -32,7 +32,13 @@ export function groupIntoSections(statements) {
       sections.push(createSection(statement, current, current.isReplySlip));
     }
     statement.section = sections.at(-1);
-    statement.section.statements.push(statement);
   }
-  return sections;
+}
+
+export function addMentionsToSections(mentions) {
+  for (const mention of mentions) {
+    const { section } = mention.statement;
+    section.mentions.push(mention);
+    section.mentionCounts[mention.role] = (section.mentionCounts[mention.role] ?? 0) + 1;
+  }
 }

@@ -48,6 +48,12 @@ function createGrid(headers) {
   return { headers, pitch, columnCount, getColumnIndex };
 }
 
+/** Whether `row` is the heading of the text in `nextRow`, rather than the table's last row. */
+function isHeadingOf(row, previousRow, nextRow) {
+  if (!previousRow || row.some(({ dateCell }) => dateCell)) return false;
+  return nextRow[0].top - row[0].bottom < row[0].top - previousRow[0].bottom;
+}
+
 /** Returns the rows below the header, up to the first that does not fit the columns. */
 function takeBodyRows(rows, grid) {
   const bodyRows = [];
@@ -60,6 +66,7 @@ function takeBodyRows(rows, grid) {
     const isDayRow = lines.some(({ dateCell }) => dateCell?.isAlone);
     const isFar = lines[0].top - bottom > MAX_ROW_GAP_RATIO * getHeight(lines[0]);
     const isTooWide = lines.some((line) => getWidth(line) > MAX_CELL_WIDTH_RATIO * grid.pitch);
+    if (isTooWide && isHeadingOf(bodyRows.at(-1), bodyRows.at(-2), lines)) bodyRows.pop();
     if (
       isTooWide ||
       (isFar && !isDayRow) ||

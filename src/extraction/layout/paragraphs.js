@@ -1,8 +1,8 @@
-import { hasUnclosedBracket, removeParentheses } from '../text/brackets';
+import { isKnownSupply } from '../supplies/splitSupplyList';
+import { hasUnclosedBracket } from '../text/brackets';
 import { parseLabel, splitMarker } from '../text/labels';
 import { compilePattern, containsJapanese, measureTextWidth } from '../text/patterns';
 import { isSentence } from '../text/sentences';
-import { SUPPLY_NAME } from '../vocabulary';
 import { FUNCTION_WORDS, MONTHS, WEEKDAYS } from '../vocabulary/en/grammar';
 import { getHeight, getWidth, overlapsHorizontally } from './geometry';
 
@@ -13,6 +13,8 @@ const OPEN_END = pattern`(?:[、,~&]|\d[月年]|\b(?:${FUNCTION_WORDS}|${WEEKDAY
 const DEPENDENT_START =
   /^(?:[、。ーっゃゅょァィゥェォッャュョん)」を]|\([日月火水木金土]\)|[日月][(\d]|まで|[にはがので][、一-鿿])/;
 const PROSE_WORD = pattern`[、。,]|[^ぁ-ゖ][をがは]|\b${FUNCTION_WORDS}\b.*\b${FUNCTION_WORDS}\b`;
+const SALUTATION =
+  /^(?:dear|hello|hi|kia ora|good \w+|yours|sincerely|(?:\w+ )?(?:regards|wishes|thanks))\b[^.!,]{0,40},$/i;
 const MIN_FULL_LINE_WIDTH = 28;
 const MIN_FULL_LINE_SHARE = 0.8;
 const NEIGHBOR_LINE_COUNT = 3;
@@ -67,17 +69,14 @@ function isFullLine(rows, index) {
 }
 
 function endsListItem(text, nextText) {
-  return (
-    !/[、,・/]/.test(nextText) &&
-    !nextText.startsWith('(') &&
-    SUPPLY_NAME.test(removeParentheses(text))
-  );
+  return !/[、,・/]/.test(nextText) && !nextText.startsWith('(') && isKnownSupply(text);
 }
 
 function isWrapped(rows, index, paragraph) {
   const [line, nextLine] = [rows[index], rows[index + 1]];
   const [text, nextText] = [line.text, nextLine.text];
   if (line.isTableRow || nextLine.isTableRow || !isDirectlyBelow(line, nextLine)) return false;
+  if (SALUTATION.test(text)) return false;
   if (hasUnclosedBracket(text) && /^[^(]*[)」]/.test(nextText)) return true;
   if (
     SENTENCE_END.test(text) ||
@@ -92,16 +91,23 @@ function isWrapped(rows, index, paragraph) {
   if (OPEN_END.test(text) && /[、,]$|.{12}/.test(text) && !/\d(?:時|分|:\d\d)~$/.test(text))
     return true;
   if (!isFullLine(rows, index)) return false;
-  if (/^[a-z]/.test(nextText))
-    return PROSE_WORD.test(paragraph.text) || !SUPPLY_NAME.test(removeParentheses(text));
+  if (/^[a-z]/.test(nextText)) return PROSE_WORD.test(paragraph.text) || !isKnownSupply(text);
   const { body } = splitMarker(paragraph.text);
+  if (
+    !isSentence(text) &&
+    /[、/・].*[、/・]/.test(text) &&
+    !isKnownSupply(text) &&
+    isKnownSupply(text.slice(-6) + nextText.split(/[、/・]/)[0]) &&
+    !isKnownSupply(nextText)
+  )
+    return true;
   if (parseLabel(body)?.role === 'supplies')
     return !nextLine.dateCell && !endsListItem(text, nextText) && !isSentence(nextText);
   if (nextLine.dateCell || paragraph.lines[0].dateCell || parseLabel(body))
     return isSentence(text) || (/[^ぁ-ゖ][をがは]/.test(text) && isSentence(nextText));
   return (
     PROSE_WORD.test(paragraph.text) &&
-    (isSentence(paragraph.text) || isSentence(nextText) || /[、,.]/.test(text + nextText))
+    (isSentence(paragraph.text) || isSentence(nextText) || /。|[a-z][,.]/.test(text + nextText))
   );
 }
 

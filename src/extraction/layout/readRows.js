@@ -4,7 +4,8 @@ import { markDateCells } from './dateCells';
 import { deskewLines } from './deskew';
 import { removeFurigana } from './furigana';
 import { getHeight, getMedian } from './geometry';
-import { joinLinePieces, sortInReadingOrder } from './readingOrder';
+import { joinLinePieces } from './linePieces';
+import { sortInReadingOrder } from './readingOrder';
 import { extractRowTables } from './rowTable';
 import { readTextRows } from './textRows';
 

@@ -1,116 +1,105 @@
 import { parseLabel, splitMarker } from '../text/labels';
-import {
-  getBoundingBox,
-  getCenterY,
-  getHeight,
-  groupIntoColumns,
-  groupIntoRows,
-  uniteFrames,
-} from './geometry';
+import { isSentence } from '../text/sentences';
+import { getBoundingBox, getWidth, groupIntoRows } from './geometry';
 
-const MAX_WORD_GAP_RATIO = 0.9;
-const MAX_LABEL_GAP_RATIO = 9;
-const MIN_GUTTER_RATIO = 0.5;
-const MAX_COLUMN_DEPTH = 6;
+const GUTTER_OFFSET_RATIO = 0.4;
+const MIN_HEADING_GAP_RATIO = 0.3;
+const MAX_RECURSION_DEPTH = 8;
 
-function isBareLabel(text) {
-  return parseLabel(splitMarker(text).body)?.value === '';
+function startsSection({ text, sizeRatio }) {
+  const { marker, body } = splitMarker(text ?? '');
+  return sizeRatio > 1.1 || /[\d■◆◎]/.test(marker) || parseLabel(body) !== null;
 }
 
-function belongsToSameLine(line, nextLine) {
-  const gapRatio = (nextLine.left - line.right) / getHeight(line);
-  if (gapRatio > MAX_LABEL_GAP_RATIO) return false;
-  if (gapRatio < MAX_WORD_GAP_RATIO && Math.min(line.text.length, nextLine.text.length) < 12)
-    return true;
-  if (line.text.length === 1 && (nextLine.text.length === 1 || gapRatio < 3)) return gapRatio < 4;
-  return (isBareLabel(line.text) || line.text.endsWith(':')) && !isBareLabel(nextLine.text);
+/** Returns the x of each possible gutter: just left of a box that has another box beside it. */
+function listGutters(boxes, lineHeight) {
+  const gutters = new Map();
+  boxes.forEach((box, index) => {
+    const neighbors = boxes.slice(Math.max(0, index - 3), index + 4);
+    const x = box.left - GUTTER_OFFSET_RATIO * lineHeight;
+    const key = Math.round((2 * (x - boxes[0].left)) / lineHeight);
+    if (neighbors.some(({ right }) => right < x))
+      gutters.set(key, Math.min(x, gutters.get(key) ?? x));
+  });
+  return [...gutters.values()];
 }
 
-function joinLines(line, nextLine) {
-  const isSpacedOutWord =
-    /(?:^|[\d\s])\D$/.test(line.text) &&
-    /^\D(?:\s|$)/.test(nextLine.text) &&
-    !/^[\d\s]*[月火水木金土]$/.test(line.text);
-  return {
-    ...getBoundingBox([line, nextLine]),
-    text: line.text + (isSpacedOutWord ? '' : ' ') + nextLine.text,
-    printedText: `${line.printedText} ${nextLine.printedText}`,
-    frame: uniteFrames([line, nextLine]),
-  };
+function createRegion(boxes, start, end, x) {
+  const left = boxes.slice(start, end).filter((box) => box.left < x);
+  const right = boxes.slice(start, end).filter((box) => box.left >= x);
+  if (left.length === 0 || right.length === 0) return null;
+  const [leftBounds, rightBounds] = [getBoundingBox(left), getBoundingBox(right)];
+  if (leftBounds.bottom <= rightBounds.top || rightBounds.bottom <= leftBounds.top) return null;
+  const sumWidths = (side) =>
+    side.reduce((total, box) => total + getWidth(box) * (box.rows?.length ?? 1), 0);
+  return { start, end, left, right, score: Math.min(sumWidths(left), sumWidths(right)) };
 }
 
-/** Joins the pieces of one printed line, such as a label and its value, that OCR returned apart. */
-export function joinLinePieces(lines) {
-  return groupIntoRows(lines).flatMap((row) =>
-    row.reduce((joined, line) => {
-      const previous = joined.at(-1);
-      if (previous && belongsToSameLine(previous, line))
-        joined[joined.length - 1] = joinLines(previous, line);
-      else joined.push(line);
-      return joined;
-    }, []),
+/** Beside short cells, as opposed to a column of prose, a heading spans the whole page. */
+function splitAtHeadings(boxes, region, x, lineHeight) {
+  if (region.right.some(({ text, rows, dateCell }) => rows || dateCell || isSentence(text)))
+    return [region];
+  const starts = [region.start];
+  for (let index = region.start + 1; index < region.end; index += 1) {
+    const box = boxes[index];
+    const isAlone =
+      box.top - boxes[index - 1].bottom > MIN_HEADING_GAP_RATIO * lineHeight &&
+      !(boxes[index + 1]?.top < box.bottom - MIN_HEADING_GAP_RATIO * lineHeight);
+    if (box.left < x && isAlone && startsSection(box)) starts.push(index);
+  }
+  return starts.map((start, index) =>
+    createRegion(boxes, start, starts[index + 1] ?? region.end, x),
   );
 }
 
-function groupIntoBands(boxes, lineHeight) {
-  const bands = [];
-  for (const box of [...boxes].sort((first, second) => first.top - second.top)) {
-    const band = bands.at(-1);
-    if (band && box.top < band.bottom - 0.3 * lineHeight) {
-      band.items.push(box);
-      band.bottom = Math.max(band.bottom, box.bottom);
-    } else {
-      bands.push({ top: box.top, bottom: box.bottom, items: [box] });
-    }
+/** Returns the runs of `boxes` that no box crosses at `x` and that have text on both sides. */
+function listRegions(boxes, x, lineHeight) {
+  const regions = [];
+  let start = 0;
+  for (let index = 0; index <= boxes.length; index += 1) {
+    const box = boxes[index];
+    if (box && !(box.left < x && box.right > x)) continue;
+    // A heading just above full-width text belongs to that text, not to a column.
+    const [previous, last] = [boxes[index - 2], boxes[index - 1]];
+    const headsNextBox = box && previous && box.top - last.bottom < last.top - previous.bottom;
+    const region =
+      index - start > 1 && createRegion(boxes, start, headsNextBox ? index - 1 : index, x);
+    if (region) regions.push(...splitAtHeadings(boxes, region, x, lineHeight));
+    start = index + 1;
   }
-  return bands;
+  return regions.filter(Boolean);
 }
 
-/** Returns the bands around `bands[index]` through which one gutter runs, as `{ start, end }`. */
-function findColumnRegion(bands, index, minStart, minGap) {
-  let columns = groupIntoColumns(bands[index].items, minGap);
-  if (columns.length < 2) return null;
-  const addBand = (band) => {
-    const extended = groupIntoColumns([...columns, ...band.items], minGap);
-    const keepsGutter = extended.some(
-      (column, position) =>
-        position > 0 &&
-        columns.some((old) => old.right <= extended[position - 1].right) &&
-        columns.some((old) => old.left >= column.left),
-    );
-    if (keepsGutter) columns = extended.map(({ left, right }) => ({ left, right }));
-    return keepsGutter;
-  };
-  let [start, end] = [index, index + 1];
-  while (end < bands.length && addBand(bands[end])) end += 1;
-  while (start > minStart && addBand(bands[start - 1])) start -= 1;
-  // A heading just above full-width text belongs to that text, not to the left column.
-  const last = bands[end - 1];
-  const headsNextBand =
-    end < bands.length &&
-    end - 1 > index &&
-    last.items.length === 1 &&
-    bands[end].top - last.bottom < last.top - bands[end - 2].bottom;
-  return { start, end: headsNextBand ? end - 1 : end };
+function sortByRow(boxes, lineHeight) {
+  // A table is placed by its first row.
+  const firstRows = boxes.map((box) => (box.rows ? { ...box, bottom: box.top + lineHeight } : box));
+  const originals = new Map(firstRows.map((firstRow, index) => [firstRow, boxes[index]]));
+  return groupIntoRows(firstRows)
+    .flat()
+    .map((firstRow) => originals.get(firstRow));
 }
 
 /** Sorts lines and tables as a reader follows them: down each column, then across. */
-export function sortInReadingOrder(boxes, lineHeight, depth = 0) {
-  const minGap = MIN_GUTTER_RATIO * lineHeight;
-  const bands = groupIntoBands(boxes, lineHeight);
-  const sortBand = ({ items }) =>
-    items.sort((first, second) => getCenterY(first) - getCenterY(second));
-  const sorted = [];
-  let start = 0;
-  for (let index = 0; index < bands.length && depth < MAX_COLUMN_DEPTH; index += 1) {
-    const region = bands[index].items.length > 1 && findColumnRegion(bands, index, start, minGap);
-    if (!region) continue;
-    sorted.push(...bands.slice(start, region.start).flatMap(sortBand));
-    const regionBoxes = bands.slice(region.start, region.end).flatMap(({ items }) => items);
-    for (const { items } of groupIntoColumns(regionBoxes, minGap))
-      sorted.push(...sortInReadingOrder(items, lineHeight, depth + 1));
-    start = region.end;
-    index = region.end - 1;
+export function sortInReadingOrder(unsortedBoxes, lineHeight, depth = 0) {
+  if (unsortedBoxes.length < 2) return unsortedBoxes;
+  const boxes = depth === 0 ? sortByRow(unsortedBoxes, lineHeight) : unsortedBoxes;
+  if (depth >= MAX_RECURSION_DEPTH) return boxes;
+  const regions = [];
+  const candidates = listGutters(boxes, lineHeight).flatMap((x) =>
+    listRegions(boxes, x, lineHeight),
+  );
+  for (const region of candidates.sort((first, second) => second.score - first.score)) {
+    if (regions.every(({ start, end }) => region.end <= start || region.start >= end))
+      regions.push(region);
   }
-  return [...sorted, ...bands.slice(start).flatMap(sortBand)];
+  if (regions.length === 0) return boxes;
+  regions.sort((first, second) => first.start - second.start);
+  const parts = regions.flatMap(({ start, left, right }, index) => [
+    boxes.slice(regions[index - 1]?.end ?? 0, start),
+    left,
+    right,
+  ]);
+  return [...parts, boxes.slice(regions.at(-1).end)].flatMap((part) =>
+    sortInReadingOrder(part, lineHeight, depth + 1),
+  );
 }

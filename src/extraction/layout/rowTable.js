@@ -1,4 +1,5 @@
 // Tables in which the days run from top to bottom.
+import { parseMonthHeading } from '../dates/monthHeading';
 import { parseWeekdayCell } from '../dates/names';
 import { getHeaderRole } from '../text/labels';
 import { findDateColumns } from './dateColumns';
@@ -29,7 +30,8 @@ function findHeaderLines(dateColumn, lines, lineHeight) {
       dateColumn.top - line.bottom < MAX_HEADER_DISTANCE_RATIO * lineHeight,
   );
   const isHeaderRow = (row) =>
-    row.filter(({ text }) => getHeaderRole(text)).length >= Math.max(2, row.length / 2);
+    row.filter(({ text }) => getHeaderRole(text) && !parseMonthHeading(text)).length >=
+    Math.max(2, row.length / 2);
   return groupIntoRows(linesAbove).findLast(isHeaderRow) ?? [];
 }
 
@@ -91,6 +93,11 @@ function listRowAnchors({ anchors }, columns) {
 function readTable(dateColumn, lines, otherAnchors) {
   const lineHeight = getMedian(dateColumn.anchors.map(getHeight));
   const headerLines = findHeaderLines(dateColumn, lines, lineHeight);
+  if (
+    dateColumn.anchors.length === 1 &&
+    !headerLines.some(({ text }) => getHeaderRole(text) === 'title')
+  )
+    return null;
   const anchorSet = new Set(dateColumn.anchors);
   const bodyLines = findBodyLines(dateColumn, lines, headerLines, lineHeight).filter(
     (line) => !anchorSet.has(line),

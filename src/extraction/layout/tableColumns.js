@@ -1,9 +1,10 @@
+import { isSupplyList } from '../supplies/splitSupplyList';
 import { parseMonthHeading } from '../dates/monthHeading';
 import { parseWeekdayCell } from '../dates/names';
-import { getHeaderRole, parseLabel } from '../text/labels';
+import { getHeaderRole, parseLabel, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 import { findTimes } from '../times/findTimes';
-import { AUDIENCE, PLACE, SUPPLY_NAME } from '../vocabulary';
+import { AUDIENCE, LESSON, PLACE } from '../vocabulary';
 import { findNearest, getCenterX, getCenterY } from './geometry';
 
 const MAX_TITLE_DISTANCE_RATIO = 14;
@@ -15,6 +16,10 @@ function isMostly(lines, predicate) {
 
 function getDistance(first, second) {
   return Math.max(0, first.left - second.right, second.left - first.right);
+}
+
+function getColumnHeaderRole({ header }) {
+  return header ? getHeaderRole(header.text) : null;
 }
 
 function inferRoleFromContent({ items }) {
@@ -36,7 +41,13 @@ function inferRoleFromContent({ items }) {
     )
   )
     return 'time';
-  if (isMostly(items, ({ text }) => text.length === 1 || AUDIENCE.test(text) || PLACE.test(text)))
+  if (
+    isMostly(
+      items,
+      ({ text }) =>
+        text.length === 1 || AUDIENCE.test(text) || LESSON.test(text) || PLACE.test(text),
+    )
+  )
     return 'other';
   return null;
 }
@@ -62,33 +73,26 @@ function isAlignedWithRows({ items }, { anchors }, lineHeight) {
   return alignedCount >= Math.min(items.length / 2, anchors.length);
 }
 
-function inferRole(column, table, isRightSide) {
+function inferRole(column, table, { isRightSide, isBeforeKnownHeader }) {
   const { dateColumn, lineHeight, hasTitle, edgeColumn } = table;
   const contentRole = inferRoleFromContent(column);
-  const headerRole = column.header && getHeaderRole(column.header.text);
+  const headerRole = getColumnHeaderRole(column);
   if (contentRole === 'weekday' || contentRole === 'month') return contentRole;
   if (headerRole) return headerRole === 'date' ? 'time' : headerRole;
+  if (isBeforeKnownHeader && hasTitle) return 'other';
   const isNear = getDistance(column, edgeColumn) < MAX_TITLE_DISTANCE_RATIO * lineHeight;
-  if (!column.header && !(isNear && isAlignedWithRows(column, dateColumn, lineHeight))) return null;
-  if (contentRole) return contentRole;
-  if (!hasTitle) {
-    const isSingleRow = dateColumn.anchors.length === 1;
-    if (
-      !column.header &&
-      (isSingleRow || !isRightSide) &&
-      column.items.some(({ text }) => isSentence(text) || parseLabel(text))
-    )
-      return null;
-    return 'title';
-  }
-  if (column.header) return 'notes';
-  const isSupplyList = isMostly(
+  if (!isNear || !isAlignedWithRows(column, dateColumn, lineHeight)) return null;
+  if (contentRole) return contentRole === 'time' && column.header ? 'other' : contentRole;
+  if (!hasTitle)
+    return isRightSide || !column.items.some(({ text }) => isSentence(text)) ? 'title' : null;
+  const isSupplyColumn = isMostly(
     column.items,
-    ({ text }) => parseLabel(text)?.value || SUPPLY_NAME.test(text),
+    ({ text }) => parseLabel(text)?.value || isSupplyList(text),
   );
-  return isRightSide && isSupplyList && isMostly(column.items, ({ text }) => !/^[・•□]/.test(text))
-    ? 'notes'
-    : null;
+  const isSideBox = column.items.some(
+    ({ text }) => splitMarker(text).marker || parseLabel(text)?.value === '',
+  );
+  return isRightSide && isSupplyColumn && !isSideBox ? 'notes' : null;
 }
 
 /**
@@ -124,13 +128,15 @@ export function assignColumnRoles({
       (column) => getCenterX(column) > getCenterX(dateColumn) === isRightSide,
     );
     table.edgeColumn = dateColumn;
-    for (const column of isRightSide ? side : side.reverse()) {
+    if (!isRightSide) side.reverse();
+    for (const [index, column] of side.entries()) {
+      const isBeforeKnownHeader = side.slice(index + 1).some(getColumnHeaderRole);
       const isOtherTable =
-        isMostly(column.items, (line) => otherAnchors.has(line)) &&
-        !['month', 'deadline', 'other'].includes(
-          column.header && getHeaderRole(column.header.text),
-        );
-      const role = isOtherTable ? null : inferRole(column, table, isRightSide);
+        column.items.filter((line) => otherAnchors.has(line)).length > column.items.length / 4 &&
+        !['month', 'deadline', 'other'].includes(getColumnHeaderRole(column));
+      const role = isOtherTable
+        ? null
+        : inferRole(column, table, { isRightSide, isBeforeKnownHeader });
       if (!role) break;
       columns.push({ ...column, role });
       table.hasTitle ||= role === 'title';

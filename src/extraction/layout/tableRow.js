@@ -11,7 +11,7 @@ const ROLE_ORDER = ['month', 'date', 'weekday', 'title', 'time', 'notes', 'deadl
 const ROLE_PREFIXES = { supplies: 'Bring: ', deadline: 'Deadline: ', notes: '※' };
 
 function isWrappedListLine(text, nextText) {
-  if (!LIST_SEPARATOR.test(text)) return false;
+  if (!LIST_SEPARATOR.test(text)) return /\ban? \w+$/.test(text) && !SUPPLY_NAME.test(text);
   const lastItem = removeParentheses(text).split(LIST_SEPARATOR).at(-1);
   const nextItem = removeParentheses(nextText).split(LIST_SEPARATOR)[0];
   return !(SUPPLY_NAME.test(lastItem) && SUPPLY_NAME.test(nextItem));
@@ -26,7 +26,12 @@ function isWrappedCellLine(text, nextText, role) {
   )
     return false;
   if (role === 'supplies' || parseLabel(text)) return isWrappedListLine(text, nextText);
-  if (!containsJapanese(text)) return true;
+  // "Lego Masters" above "Build a bridge" is a title above its description.
+  if (!containsJapanese(text))
+    return (
+      !/^[$£]/.test(nextText) &&
+      !(/^[A-Z].* [A-Z]\S+$/.test(text) && /^[A-Z][a-z]+ [a-z]+ ?/.test(nextText))
+    );
   return (
     text.length >= Math.max(MIN_WRAPPED_LENGTH, nextText.length) &&
     !EVENT_NAME.test(text.slice(-4)) &&

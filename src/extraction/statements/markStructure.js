@@ -11,17 +11,19 @@ import {
   MASTHEAD_WORD,
   NOTICE_SUFFIX,
   PLACE,
+  RAIN_WORD,
   SUPPLY_NAME,
 } from '../vocabulary';
 
 const MAX_HEADING_WIDTH = 64;
 const LARGE_TEXT_RATIO = 1.12;
 const HEADING_MARKER = /[■◆◇◎★☆▼#]/;
+const NUMBERED_FIELD = /^\(?(\d)[.)、]?\s?([^\s\d:]{2,8}(?=[\s:]+\S)|[^\s\d:]{2,3}$)/;
+const FURTHER_DATE_PREFIX = /^(?:第?\d[回日]目?|(?:day|session) \d|and|or)?[\s:]*$/i;
+const LIST_MARKER = /[・•□☐-]/;
+const NON_HEADING = /^[(\d\s:~-]+\)?$|^\(.*\)$|\d ?円| ・|[$£]\d/;
+const ORGANIZATION_SUFFIX = /(?:父母の|保護者|後援|育成|子ども|自治|町内|教育委員)会$/;
 const BRACKETED_HEADING = /^[【〈《≪<[].*[】〉》≫>\]]$/;
-
-function isStandalone(statement, statements) {
-  return statement.startsParagraph && statements[statement.index + 1]?.startsParagraph !== false;
-}
 
 export function markMonthHeadings(statements) {
   for (const statement of statements) {
@@ -53,7 +55,7 @@ function hasHeadingCue({ text, marker, sizeRatio }) {
     sizeRatio > LARGE_TEXT_RATIO ||
     HEADING_MARKER.test(marker) ||
     BRACKETED_HEADING.test(text) ||
-    NOTICE_SUFFIX.test(text) ||
+    NOTICE_SUFFIX.test(removeParentheses(text)) ||
     GENERIC_HEADING.test(text)
   );
 }
@@ -82,6 +84,28 @@ function continuesSupplyList(statement, list, nextStatement) {
     !EVENT_NAME.test(text) &&
     !headsNextStatement &&
     !statement.paragraph.lines[0].followsBlankLine
+  );
+}
+
+/** A value may go on with a further date, or with the next item of a numbered list. */
+function continuesValue(
+  { label, text, marker, isSentence, dateGroups, startsParagraph },
+  previous,
+) {
+  if (label || isSentence || !previous?.label || !startsParagraph) return false;
+  if (previous.label.role === 'other')
+    return (
+      marker !== '' &&
+      dateGroups.length === 0 &&
+      previous.label.isInherited &&
+      getMarkerKind(marker) === getMarkerKind(previous.marker)
+    );
+  return (
+    previous.label.role === 'date' &&
+    dateGroups.length > 0 &&
+    FURTHER_DATE_PREFIX.test(text.slice(0, dateGroups[0].start)) &&
+    !EVENT_NAME.test(text) &&
+    !RAIN_WORD.test(text)
   );
 }
 
@@ -122,40 +146,65 @@ export function markLabelValues(statements) {
     list = null;
     const isValue =
       previous?.label && previous.text === '' && !statement.label && !statement.monthHeading;
-    if (isValue && previous.label.role !== 'title') statement.label = previous.label;
+    if (isValue ? previous.label.role !== 'title' : continuesValue(statement, previous))
+      statement.label = { ...previous.label, isInherited: true };
   });
+}
+
+/** An item numbered in sequence with 日時 or 場所 is a field too, even if its label is unknown. */
+export function markNumberedFields(statements) {
+  let nextNumber = null;
+  for (const statement of statements.filter(({ startsParagraph }) => startsParagraph)) {
+    const match = NUMBERED_FIELD.exec(statement.paragraph.text);
+    if (!match) continue;
+    if (
+      !statement.label &&
+      Number(match[1]) === nextNumber &&
+      statement.dateGroups.every(isBareGroup)
+    ) {
+      Object.assign(statement, { label: { role: 'other', name: match[2] }, dateGroups: [] });
+    }
+    nextNumber = statement.label ? Number(match[1]) + 1 : null;
+  }
+}
+
+function canBeHeading(statement) {
+  const { text, label, dateGroups, marker, isTableRow, startsParagraph, paragraph, next } =
+    statement;
+  if (label || isTableRow || dateGroups.length > 0 || marker === '※') return false;
+  const fillsParagraph = startsParagraph && next?.startsParagraph !== false;
+  if (!fillsParagraph || text.length < 2 || measureTextWidth(text) > MAX_HEADING_WIDTH)
+    return false;
+  return !NON_HEADING.test(text) && !/[。.]$/.test(paragraph.text) && findTimes(text).length === 0;
 }
 
 /** Marks the lines that start a section. */
 export function markHeadings(statements) {
+  let plainLineCount = 0;
   for (const statement of statements) {
-    const { text, label, isSentence, dateGroups, marker, isTableRow } = statement;
-    if (
-      label ||
-      isTableRow ||
-      dateGroups.length > 0 ||
-      marker === '※' ||
-      !isStandalone(statement, statements)
-    )
-      continue;
-    if (
-      text.length < 2 ||
-      measureTextWidth(text) > MAX_HEADING_WIDTH ||
-      /^[(\d\s:~-]+\)?$|^\(.*\)$|\d円|[$£]\d/.test(text)
-    )
-      continue;
-    const hasCue = hasHeadingCue(statement);
-    const endsWithStop = /[。.]$/.test(statement.paragraph.text);
-    if (endsWithStop || (isSentence && !hasCue) || findTimes(text).length > 0) continue;
-    if (
-      !hasCue &&
-      (PLACE.test(text) ||
-        (isSupplyList(text) && !EVENT_NAME.test(text) && (marker || /[、,]/.test(text))))
-    )
-      continue;
-    statement.isHeading =
-      hasCue ||
-      !BOILERPLATE.test(text) ||
-      EVENT_NAME.test(text.replace(/(?:父母の|保護者|委員)会$/, ''));
+    const { text, marker, next } = statement;
+    if (!canBeHeading(statement)) {
+      plainLineCount = 0;
+    } else if (hasHeadingCue(statement)) {
+      statement.isHeading = true;
+      plainLineCount = 0;
+    } else if (!statement.isSentence) {
+      // Without a cue, only what follows tells a heading from an item of a list or a table.
+      const headsText =
+        next &&
+        (next.isSentence || next.label || next.dateGroups.length > 0) &&
+        (!LIST_MARKER.test(marker) || next.marker !== marker);
+      const isEventName = EVENT_NAME.test(text.replace(ORGANIZATION_SUFFIX, ''));
+      const isOtherLine =
+        PLACE.test(text) ||
+        BOILERPLATE.test(text) ||
+        ((/[、,]/.test(text) || marker) && isSupplyList(text));
+      statement.isHeading = isEventName
+        ? headsText || !LIST_MARKER.test(marker)
+        : headsText &&
+          !isOtherLine &&
+          (plainLineCount < 2 || statement.paragraph.lines[0].followsBlankLine);
+      if (!BOILERPLATE.test(text)) plainLineCount += 1;
+    }
   }
 }

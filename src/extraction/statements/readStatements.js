@@ -8,7 +8,7 @@ import {
   splitMarker,
 } from '../text/labels';
 import { findMatches } from '../text/patterns';
-import { isSentence, SENTENCE_BOUNDARY } from '../text/sentences';
+import { isSentence, isTerminatedSentence, SENTENCE_BOUNDARY } from '../text/sentences';
 
 // Bounds the work on one statement. No real sentence or row is this long.
 const MAX_STATEMENT_LENGTH = 400;
@@ -82,14 +82,14 @@ export function readStatements(paragraphs) {
       end = start + part.length;
       const { marker, body } = splitMarker(part);
       const label = readLabel(body);
-      const text = label ? label.value : body;
-      const hasFullStop = paragraph.text[end] === '。';
+      const text = (label ? label.value : body).replace(/(?<=[a-z\d)]{2})[.!]+$/, '');
+      const hasFullStop = /[。.!]/.test(paragraph.text.slice(end - 1, end + 1));
       statements.push({
         index: statements.length,
         text,
         marker: paragraph.text[start - 1] === '※' ? '※' : marker,
         label,
-        isSentence: isSentence(text) || (hasFullStop && !label && /[をがはに]/.test(text)),
+        isSentence: isSentence(text) || (hasFullStop && !label && isTerminatedSentence(text)),
         startsParagraph,
         paragraph,
         isTableRow: Boolean(paragraph.lines[0].isTableRow),
@@ -99,5 +99,8 @@ export function readStatements(paragraphs) {
       });
     }
   }
+  statements.forEach((statement, index) =>
+    Object.assign(statement, { previous: statements[index - 1], next: statements[index + 1] }),
+  );
   return statements;
 }

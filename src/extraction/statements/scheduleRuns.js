@@ -6,6 +6,8 @@ const MAX_SKIPPED_STATEMENT_COUNT = 4;
 const DAYS_PER_WEEK = 7;
 const WEEKDAY_ROW = /^\(?([日月火水木金土])\)?(?=\s|$)/;
 
+const PAGE_NUMBER = /(?:^|\d{3}\s|裏面.{0,12}|ページ|page )[(\s-]*([1-4]) ?\/ ?([1-4])[)\s-]*$/i;
+
 const getFirstToken = (statement) => statement.dateGroups[0]?.tokens[0];
 
 function isRowWithBareDay(statement) {
@@ -51,6 +53,14 @@ export function filterBareDays(statements) {
       !first.isSentence &&
       (isAfterDatedRow || (isUnderMonth && (run.length === 1 || !isItemNumbering(run))));
     if (!isSchedule) run.forEach((statement) => statement.dateGroups.shift());
+  }
+}
+
+/** "1/2" alone on its line is a page number. */
+export function dropPageNumbers(statements) {
+  for (const statement of statements) {
+    const match = !statement.label && PAGE_NUMBER.exec(statement.text);
+    if (match && match[1] <= match[2]) statement.dateGroups = [];
   }
 }
 

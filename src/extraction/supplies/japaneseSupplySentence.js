@@ -7,12 +7,18 @@ const REQUEST = compilePattern(
   'g',
 )`(?:([をがも])|の(?=ご?(?:用意|準備|持参))|(?=ご?持参))[、 ]?(?:${BRING_ADVERBS}[、 ]?)*(${BRING_VERBS})`;
 const NEGATION = compilePattern()`^[^、]{0,8}${NEGATIONS}|^[^、]{0,8}(?:ました|いただき、)`;
+// "ビー玉を使います" names a supply when a request without an object follows it.
+const USE_VERB = '(?:を(?:使います|使用します|つかいます|使う|使用する)|が(?:いります|要ります))';
+const OBJECTLESS_REQUEST = `(?:${BRING_ADVERBS}|[、\uE001])*${BRING_VERBS}`;
+const USE_WITH_REQUEST = compilePattern()`${USE_VERB}(?:ので|ため|から)${OBJECTLESS_REQUEST}`;
+const USE = compilePattern()`${USE_VERB}$`;
+const BARE_REQUEST = compilePattern()`^${OBJECTLESS_REQUEST}`;
 const DEFINITION =
   /(?:持ち物|もちもの|持って[く来]る(?:もの|物)|(?:用意|準備)する(?:もの|物)|必要な(?:もの|物))は、?(.+?)(?:です|になります|となります|$)/;
 const CLAUSE_END = compilePattern('g')`
-  ので|ため[にの]?、?|までに|(?<![ぁ-ゖ])(?:には?|から|で)、|として|ますが|ですが|[\t:]|\uE001の?[にはも]?
-  |(?:[^ぁ-ゖ、・と の]|[にでてとへ]|さん|ども|たち|とき)は(?!さみ|ちまき|き[な慣替])
-  |[をが][^、]{0,10}[^、][しりきみて]、|(?:さて|また|なお|当日|毎日|必ず|各自|ながら|よう|際|場合|上|うえ|方|さんに|様に)、|^(?:当日|毎日|必ず|各自で?|お子さ[んま]に)`;
+  ので、?|ため[にの]?、?|(?<=[」科工])で|までに|(?<![ぁ-ゖ])(?:には?|から|で|は)、|として|ますが|ですが|[\t:]|\uE001の?[にはも]?
+  |(?:[^ぁ-ゖ、・と の]|[にでてとへ]|さん|ども|たち|とき)は、?(?!さみ|ちまき|き[な慣替])
+  |[をが][^、]{0,10}[^、][しりきみて]、|(?:さて|また|なお|当日|毎日|必ず|各自|ながら|よう|際|場合|上|うえ|方|さんに|様に)、|^(?:当日|毎日|必ず|各自で?|お子さ[んま]に)は?、?`;
 const ABSTRACT_NOUN =
   /(?:協力|理解|連絡|確認|注意|記入|記名|提出|申し?込み?|予約|手続き|許可|印|心|気持ち|興味|関心|自信|目標|意識|責任|余裕|時間|こと|もの|物|準備|対応)$/;
 
@@ -22,8 +28,11 @@ function readItemsBefore(text, maskedText, start, end) {
   return splitSupplyList(text.slice(listStart, end).replace(/^いつもの/, ''));
 }
 
-/** Reads the things that a sentence asks for. In `text`, U+E001 stands for each date. */
-export function readJapaneseSupplies(text) {
+/** Reads the things that a sentence asks for. In `sentence`, U+E001 stands for each date. */
+export function readJapaneseSupplies(sentence, nextSentence) {
+  const text = sentence
+    .replace(USE_WITH_REQUEST, 'を持たせて')
+    .replace(USE, (match) => (BARE_REQUEST.test(nextSentence) ? 'を持たせて' : match));
   const definition = DEFINITION.exec(text);
   if (definition) return splitSupplyList(definition[1]);
   const maskedText = maskBrackets(text);
@@ -38,7 +47,7 @@ export function readJapaneseSupplies(text) {
       (item) =>
         isKnownSupply(item) ||
         (!ABSTRACT_NOUN.test(item) &&
-          (isCertain || /用意/.test(match[2]) || items.some(isKnownSupply))),
+          (isCertain || /用意|忘/.test(match[2]) || items.some(isKnownSupply))),
     );
   });
 }

@@ -5,16 +5,16 @@ import { readJapaneseSupplies } from './japaneseSupplySentence';
 import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
 
 const REQUEST_HINT =
-  /[持用準忘必]|も[たっち]|bring|pack|send|need|require|BYO|come|ha[sv]|provide|forget|remember/i;
+  /[持用準忘必使]|も[たっち]|bring|pack|send|need|require|BYO|come|ha[sv]|provide|forget|remember/i;
 const PARENTHESIZED = /\(([^()]+)\)/g;
 
-function readRequest(text) {
+function readRequest(text, nextText = '') {
   if (!REQUEST_HINT.test(text)) return [];
   const read = containsJapanese(text) ? readJapaneseSupplies : readEnglishSupplies;
-  const outerItems = read(text.replace(/\([^()]*(?:持参|\bBYO|\bbring)[^()]*\)/gi, ''));
+  const outerItems = read(text.replace(/\([^()]*(?:持参|\bBYO|\bbring)[^()]*\)/gi, ''), nextText);
   return outerItems.length > 0
     ? outerItems
-    : findMatches(PARENTHESIZED, text).flatMap((match) => read(match[1]));
+    : findMatches(PARENTHESIZED, text).flatMap((match) => read(match[1], ''));
 }
 
 /** Reads "遠足(弁当)" and a row's further cells, where only known things count as supplies. */
@@ -36,12 +36,13 @@ export function readSupplies(text, statement) {
   const { label, isSentence, marker, dateGroups, isTableRow } = statement;
   if (label?.role === 'supplies') {
     const requestedItems = isSentence ? readRequest(text) : [];
+    const listText = isTableRow ? text.split('\t')[0] : text;
     return requestedItems.length > 0
       ? requestedItems
-      : splitSupplyList(text.replace(/\uE001/g, '').replace(/を?ご?持参$/, ''));
+      : splitSupplyList(listText.replace(/\uE001/g, '').replace(/を?ご?持参$/, ''));
   }
   if (statement.isHeading) return [];
-  const requestedItems = readRequest(text);
+  const requestedItems = readRequest(text, statement.next?.text);
   if (requestedItems.length > 0 || isSentence || label) return requestedItems;
   if (dateGroups.length > 0) return readRowSupplies(text);
   const isListed = (marker !== '' && marker !== '※') || isTableRow || /[、,]/.test(text);

@@ -27,7 +27,7 @@ const MAX_KNOWN_ITEM_LENGTH = 30;
 
 export function isKnownSupply(text) {
   const name = removeParentheses(text);
-  return name.length <= MAX_KNOWN_ITEM_LENGTH && SUPPLY_NAME.test(name);
+  return SUPPLY_NAME.test(name.slice(-MAX_KNOWN_ITEM_LENGTH));
 }
 
 function splitAtSpaces(item, hasOtherSeparators) {

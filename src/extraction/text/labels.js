@@ -15,17 +15,17 @@ const SUPPLIES_LABEL = `${ja.LABELS.supplies}|\\b${en.LABELS.supplies}`;
 const MARKER = pattern`
   ^(?:[${BULLETS}※#]+|[-–](?!\d)|[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF\uE000-\uF8FF]|o(?= )
   |\(\d{1,2}\)|\d{1,2}\)|\d{1,2}[.、](?!\d)|\d{1,2}\.(?=\d{1,2}月)|[一二三四五六七八九]、
-  |\d{1,2}\s?(?=(?:${JAPANESE_LABEL})(?:[\s:]|$)))\s*`;
+  |\d{1,2}\s?(?=(?:${JAPANESE_LABEL})(?:[\s:(]|$)))\s*`;
 
 const LEADING_LABEL = pattern`
   ^(?:[${OPENING_BRACKETS}(] ?(${ANY_LABEL}) ?[${CLOSING_BRACKETS})][\s:]*
   |(${ANY_LABEL})(?:について)?(?: ?\([^()]*\))?(?:\s?(?:[:;→⇒=?]|\.{2,}|・{2,}|[-–] )\s*|\t\s*|[\s${BULLETS}!]*$)
-  |(${JAPANESE_LABEL})(?: +|(?=\d{1,2}[月/:]|令和))
-  |(${ja.LABELS.supplies})(?:・|は、?|(?=[•□])))`;
+  |(${JAPANESE_LABEL})(?: +|/(?!日)|(?=\d{1,2}[月/:]|令和))
+  |(${ja.LABELS.supplies})(?:[・/、]|は、?|(?=[•□])))`;
 
 /** Matches the space before a label in the middle of a line. */
 export const INLINE_LABEL_BOUNDARY = compilePattern('gi')`
-  [\s(、,/${BULLETS}](?=(?:${ANY_LABEL}) ?:|${ja.LABELS.supplies}(?:[\s・]|\.\.))
+  [\s(、,/${BULLETS}](?=(?!due:)(?:${ANY_LABEL}) ?:|${ja.LABELS.supplies}(?:[\s・]|\.\.))
   |.(?=[${OPENING_BRACKETS}](?:${ANY_LABEL})[${CLOSING_BRACKETS}])(?<=\s)`;
 
 const NAMED_SUPPLIES_LABEL = pattern`

@@ -5,13 +5,15 @@ import { compilePattern, containsJapanese } from './patterns';
 
 const JAPANESE_PREDICATE = compilePattern()`${ja.PREDICATE_ENDINGS}[ねよか]?(?:[。!?♪、\s]|$)|。`;
 const ENGLISH_VERB = compilePattern('i')`\b${en.FINITE_VERBS}\b`;
-const MIN_SENTENCE_WORD_COUNT = 4;
+const MIN_SENTENCE_WORD_COUNT = 3;
+const MIN_TERMINATED_WORD_COUNT = 7;
+const LOWERCASE_WORDS = /(?: [a-z]+\b.*?){3}/;
 
 export const SENTENCE_BOUNDARY = compilePattern('g')`
-  。|(?<=[ぁ-ゖ])[!?]+(?![」』)])|\s?(?=※)(?<=.)(?!^)※
+  。|(?<=[すねよういんたか])[!?]+(?![」』)])|\s?(?=※)(?<=.)(?!^)※
   |(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]+"?\s+(?=["A-Z])`;
 
-export function countWords(text) {
+function countWords(text) {
   return text.split(' ').length;
 }
 
@@ -19,5 +21,15 @@ export function countWords(text) {
 export function isSentence(text) {
   const outerText = removeParentheses(text);
   if (containsJapanese(outerText)) return JAPANESE_PREDICATE.test(outerText);
-  return countWords(outerText) >= MIN_SENTENCE_WORD_COUNT - 1 && ENGLISH_VERB.test(outerText);
+  return countWords(outerText) >= MIN_SENTENCE_WORD_COUNT && ENGLISH_VERB.test(outerText);
+}
+
+/** Like `isSentence`, for a `text` that ends in a full stop, where no known verb is needed. */
+export function isTerminatedSentence(text) {
+  if (containsJapanese(text)) return /[をがはに]/.test(text);
+  return (
+    countWords(text) >= MIN_TERMINATED_WORD_COUNT &&
+    !/\t| [-–] /.test(text) &&
+    LOWERCASE_WORDS.test(text)
+  );
 }

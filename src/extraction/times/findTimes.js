@@ -49,7 +49,7 @@ function rankCue(text) {
 }
 
 function rankTime(before, after, isCueFirst) {
-  if (/^(?:頃|ごろ)?まで(?!に.{0,8}(?:集|登))/.test(after) || /~$/.test(before))
+  if (/^(?:頃|ごろ)?まで(?!に.{0,8}(?:集|登|来|お越))/.test(after) || /~$/.test(before))
     return TIME_RANK.end;
   const [nearCue, farCue] = isCueFirst ? [before, after] : [after, before];
   return rankCue(nearCue) ?? rankCue(farCue) ?? TIME_RANK.plain;
@@ -91,8 +91,12 @@ export function findTimes(text) {
     const ownAfter =
       isCueFirst && isShared(spans[index + 1], after)
         ? ''
-        : after.slice(0, /^[ -~]*$/.test(after) ? 11 : 14);
-    const rank = rankTime(ownBefore, ownAfter, isCueFirst);
+        : after.slice(0, /^[ -~]*$/.test(after) ? 11 : 18);
+    const rank = rankTime(
+      ownBefore,
+      span.isRange ? ownAfter.replace(/^(?:頃|ごろ)?まで/, '') : ownAfter,
+      isCueFirst,
+    );
     return { ...span, rank };
   });
 }

@@ -1,3 +1,4 @@
+import { MONTHS } from '../vocabulary/en/grammar';
 import { balanceParentheses } from '../text/brackets';
 import { BULLETS } from '../text/labels';
 import { compilePattern } from '../text/patterns';
@@ -7,6 +8,7 @@ const DECORATION = String.raw`[\s${BULLETS}※#【】〈〉《》≪≫<>[\]~:;,
 const EDGE_DECORATION = compilePattern(
   'g',
 )`^(?:${DECORATION}|\))+|(?<!${DECORATION})(?:${DECORATION}|\()+$`;
+const MONTH_ONLY = compilePattern('i')`^(?:(?:\S+年 ?)?\d+月|${MONTHS}(?: \d{4})?)$`;
 const MAX_QUALIFIER_LENGTH = 10;
 
 function isQualifier(text) {
@@ -21,6 +23,7 @@ export function cleanTitle(text) {
   const title = balanceParentheses(text.replace(EDGE_DECORATION, ''))
     .replace(/ ?\(([^()]*)\)/g, (match, note) => (isQualifier(note) ? match : ' '))
     .replace(/[【】〈〉《》]|\s+/g, ' ')
+    .replace(/(?<=[^ -~]) (\d+) (?=[^ -~])|(?<=^\d+) (?=[^ -~])/g, '$1')
     .replace(EDGE_DECORATION, '');
   return title.replace(/^[「『"']([^「」]*)[」』"']$/, '$1');
 }
@@ -30,11 +33,15 @@ export function readHeadingTitle(text) {
   const heading = cleanTitle(
     text.replace(/^(?:(?:令和|平成)?[\d元]+年度|20\d\d(?:[-/]\d+)?) ?/, ''),
   );
-  if (GENERIC_HEADING.test(heading) || MASTHEAD_WORD.test(heading)) return null;
+  if (GENERIC_HEADING.test(heading) || MONTH_ONLY.test(heading) || MASTHEAD_WORD.test(heading))
+    return null;
   const title = cleanTitle(
     heading
       .replace(NOTICE_SUFFIX, '')
-      .replace(/^(?:保護者の(?:方|皆様)へ|reminder:|save the date:) ?/i, ''),
+      .replace(
+        /^(?:保護者の(?:方|皆様)へ|[^ ]{1,6}!(?=.{4})|重要 |reminder:|save the date:) ?/i,
+        '',
+      ),
   );
   return title.length > 1 && !GENERIC_HEADING.test(title) ? title : null;
 }

@@ -6,10 +6,11 @@ const MIN_KEY_LENGTH = 2;
 
 /** Returns the form of a title in which titles are compared. */
 export function createTitleKey(title) {
-  return foldText(removeParentheses(title).replace(/\b(?:the|our|to|of|and)\b|s\b/gi, '')).replace(
-    /[「」『』・、,.'"!&:の-]/g,
-    '',
-  );
+  return foldText(
+    removeParentheses(title)
+      .replace(/\byear (?=\d)/gi, 'y')
+      .replace(/\b(?:the|our|to|of|and)\b|s\b/gi, ''),
+  ).replace(/[「」『』・、,.'"!&:の-]/g, '');
 }
 
 export function containsKey(key, partKey) {
@@ -28,4 +29,9 @@ export function areKeysSimilar(firstKey, secondKey) {
   return (
     grams.filter((gram) => longer.includes(gram)).length >= MIN_SHARED_BIGRAM_SHARE * grams.length
   );
+}
+
+/** Whether two Japanese title keys end in the same noun, as 動物園遠足 and 延期後の遠足 do. */
+export function haveSameEnding(firstKey, secondKey) {
+  return /[一-鿿]{2}$/.test(firstKey) && firstKey.slice(-2) === secondKey.slice(-2);
 }

@@ -7,18 +7,22 @@ import { cleanTitle } from './cleanTitle';
 
 const pattern = compilePattern('i');
 
-const STOP_WORD = `(?:${FUNCTION_WORDS}|${en.EVENT_VERBS}|${en.EVENT_PREDICATES}|\\w+'ll|\\w+'re|don't|forget|remember|reminder|note|return|submit|complete|sign|pay|send|bring|join|come|due|held|next|annual|upcoming|attached|signed|completed|enclosed)`;
+const STOP_WORD = `(?:${FUNCTION_WORDS}|${en.EVENT_VERBS}|${en.EVENT_PREDICATES}|\\w+'ll|\\w+'re|don't|forget|remember|reminder|note|return|submit|complete|sign|pay|send|bring|join|come|due|held|next|annual|upcoming|attached|signed|completed|enclosed|short|brief|exciting|wonderful|remaining|outstanding)`;
 // A run of content words, which may continue through "of", "and" or "to" into a proper name.
 const CONTENT_WORD = String.raw`(?!${STOP_WORD}(?![\w'-]))[\w£$][\w'/&-]*`;
 const PHRASE = compilePattern('gi')`(?<![\w'-])${CONTENT_WORD}(?: (?:& )?${CONTENT_WORD})*`;
 const PROPER_NAME =
-  /(?<![\w'-])[A-Z][\w'-]*(?: (?:(?:of|and|&|the|to|for|with|a|in the|at the|of the) )?(?:[A-Z][\w'-]*|\d\w*))+/g;
+  /(?<![\w'-])(?:[A-Z][\w'-]*|\d+(?:st|nd|rd|th))(?: (?:(?:of|and|&|the|to|for|with|a|in the|of the) )?(?:[A-Z][\w'-]*|\d\w*))+/g;
 const DESTINATION =
   /^ to (?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?:local )?[a-z]+(?: (?:museum|park|centre|center|station|farm))?)/;
+const PURPOSE = compilePattern(
+  'i',
+)`^ (?:for|about|on) (?:the )?${CONTENT_WORD}(?: ${CONTENT_WORD})*`;
 const VISIT =
   /\b(?:visit(?:ing)?|(?:go|going|travel(?:l?ing)?|walk(?:ing)?|head(?:ing)?) to) ((?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?:local )?(?:zoo|museum|library|farm|park|theat(?:re|er)|aquarium|beach|church)))/;
 const EVENT_ENDING = pattern`\b${en.EVENT_NOUNS}s?$`;
 const DEADLINE_ENDING = pattern`\b${en.DEADLINE_NOUNS}s?$`;
+const DEADLINE_PAIR = pattern`\b(?:${CONTENT_WORD} )?${en.DEADLINE_NOUNS}s? (?:and|&) (?:${CONTENT_WORD} )?${en.DEADLINE_NOUNS}s?\b`;
 const EVENT_VERB = pattern`\b${en.EVENT_VERBS} (?:(?:an?|the|our|their|its|annual) )*$`;
 const EVENT_PREDICATE = pattern`^ ${en.EVENT_PREDICATES}\b`;
 const DEADLINE_VERB =
@@ -26,22 +30,29 @@ const DEADLINE_VERB =
 const NON_EVENT = pattern`^(?:${en.NON_EVENT_NOUNS}|${MONTHS}|${WEEKDAYS}|\d+|.)$|\b(?:children|students|pupils|parents|families)$|^(?:Mrs?|Ms|Miss|Dr)\b`;
 const LEADING_STOP_WORDS = pattern`^(?:(?:${FUNCTION_WORDS}|join|remember|reminder|don't|forget) )+`;
 
-function scorePhrase(name, before, after, isDeadline) {
-  const isProperName = /^[A-Z].* [A-Z]/.test(name);
-  const isSubject = EVENT_PREDICATE.test(after);
-  if (isDeadline) {
-    const roleScore = Number(isSubject || /^ due/.test(after) || DEADLINE_VERB.test(before));
-    return (DEADLINE_ENDING.test(name) ? 3 : Number(EVENT_ENDING.test(name)) * 2) + roleScore;
-  }
-  const isPlace =
-    PLACE.test(name) || (/\b(?:in|at) (?:the )?$/.test(before) && !EVENT_ENDING.test(name));
-  if (isPlace) return 0;
-  const isBesideDate = /^,? (?:on |is |from )?\uE001/.test(after);
+function scoreDeadlinePhrase(name, before, after) {
+  const isSubjectOrObject =
+    EVENT_PREDICATE.test(after) || /^ due/.test(after) || DEADLINE_VERB.test(before);
   return (
-    (EVENT_ENDING.test(name) ? 3 : 0) +
+    (DEADLINE_ENDING.test(name) ? 3 : 2 * Number(EVENT_ENDING.test(name))) +
+    Number(isSubjectOrObject)
+  );
+}
+
+function scoreEventPhrase(name, before, after) {
+  const isProperName = /^[A-Z\d].* [A-Z]/.test(name);
+  const isEventName =
+    EVENT_ENDING.test(name) ||
+    (isProperName && EVENT_ENDING.test(name.replace(/ (?:of|in the) .*/, '')));
+  if (PLACE.test(name) || (!isEventName && /\b(?:in|at) (?:the )?$/.test(before))) return 0;
+  const isSubjectOrObject = EVENT_PREDICATE.test(after) || EVENT_VERB.test(before);
+  const isBesideDate = /^,? (?:on |is |from )?\uE001/.test(after);
+  // The length only breaks ties, in favor of the fuller name.
+  return (
+    3 * Number(isEventName) +
     Number(isProperName) +
-    Number(isSubject || EVENT_VERB.test(before)) * 1.5 +
-    Number(isBesideDate) / 2 +
+    1.5 * Number(isSubjectOrObject) +
+    0.5 * Number(isBesideDate) +
     name.length / 1000
   );
 }
@@ -61,13 +72,20 @@ export function listEnglishNames(sentence, isDeadline) {
         ? DESTINATION.exec(after)?.[0]
         : null;
       const verb = /^ (?:starts|begins|ends|resumes|reopens|closes)\b/.exec(after)?.[0];
-      const suffix = destination ?? (verb && !EVENT_ENDING.test(name) ? verb : '');
+      const purpose = /^(?:meeting|session|workshop|evening)$/i.test(name)
+        ? PURPOSE.exec(after)?.[0]
+        : null;
+      const suffix = destination ?? purpose ?? (verb && !EVENT_ENDING.test(name) ? verb : '');
       return {
         text: cleanTitle(name + suffix),
-        score: scorePhrase(name, before, after, isDeadline) + Number(Boolean(suffix)),
+        score:
+          (isDeadline ? scoreDeadlinePhrase : scoreEventPhrase)(name, before, after) +
+          Number(Boolean(suffix)),
       };
     },
   );
+  const pair = isDeadline && DEADLINE_PAIR.exec(text);
+  if (pair) names.push({ text: pair[0], score: 4.5 });
   const visit = !isDeadline && VISIT.exec(text);
   if (visit) names.push({ text: `Visit to ${visit[1]}`, score: 4 });
   const closure =

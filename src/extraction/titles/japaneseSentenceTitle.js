@@ -11,13 +11,15 @@ const pattern = compilePattern();
 const PARTICLE = 'について|として|にて|から|まで|より|ので|[はがにでともへ]';
 const WORD_OR_BOUNDARY = compilePattern('g')`
   「[^」]*」|『[^』]*』|${ja.KANA_WORDS}
-  |([、,\s\uE001:!]|を|です|ます|ました|(?<![${HIRAGANA}]|^)(?:${PARTICLE})|(?:${PARTICLE})(?![${HIRAGANA}])|(?<=[きりびみ])[はがに]|のため)`;
+  |([、,\s\uE001:!]|を|です|ます|ました|(?<![${HIRAGANA}]|^)(?:${PARTICLE})|(?:${PARTICLE})(?![${HIRAGANA}])|(?<=[きりびみせ])[はがに]|[はがに](?=[ごお][^${HIRAGANA}])|のため)`;
 const MODIFIER = pattern`^.*(?:[^${HIRAGANA}](?:する|した|される|れる|いる|う|く|ちに待った|しい|な)|ている|ていた|いただく|する)(?=[^${HIRAGANA}]|お)(?!会|式)`;
 const LEADING_WORDS =
   /^(?:の|[はもに](?![ぁ-ゖ])|いよいよ|また|なお|さて|そして|(?:今年度?|本年度?|毎年|恒例|次回|今回|来週|今週|今月|来月|[^の]*最後|[^の]*最初|初めて|はじめて|本校|本園|下|下記|別紙|同封|添付|次|予定)の|毎年)+/;
 const EVENT_ENDING = pattern`${ja.EVENT_NOUNS}[」』]?$`;
 const DEADLINE_ENDING = pattern`${ja.DEADLINE_NOUNS}[」』]?$`;
 const DEADLINE_SUFFIX = pattern`の?(?:提出)?${DEADLINE_WORDS}日?$`;
+const SUBJECT = pattern`(?:^|の)${ja.SUBJECTS}(?:の(?:授業|学習|時間)|の?「.*」|の)?$`;
+const APPLICANT = /^[^、をに]+[をにへ][^、を]{0,12}(?:方|ご家庭|場合)は/;
 const EVENT_PREDICATE = pattern`^${ja.EVENT_PREDICATES}`;
 const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時)?$|[てでしるたくい]$(?<!拾い|集い|つどい|払い)`;
 const MAX_PHRASE_LENGTH = 16;
@@ -39,11 +41,14 @@ function splitPhrases(text) {
 
 function trimPhrase(text) {
   const quoted = /^(.*?)[「『](.+?)[」』]$/.exec(text);
-  if (quoted) return EVENT_ENDING.test(quoted[1]) ? text.replace(LEADING_WORDS, '') : quoted[2];
+  if (quoted)
+    return EVENT_ENDING.test(quoted[1]) || SUBJECT.test(quoted[1])
+      ? text.replace(LEADING_WORDS, '')
+      : quoted[2];
   const phrase = text
     .replace(MODIFIER, '')
     .replace(LEADING_WORDS, '')
-    .replace(/(?:の(?:予定|際|日程|時間)|の?当日)$/, '');
+    .replace(/(?:の(?:予定|際|日程|時間)|の?当日|[\d,一二三四五六七八九十百千]+円)$/, '');
   return phrase.length > MAX_PHRASE_LENGTH ? phrase.replace(/^.*[^ぁ-ゖ]の(?=.{3})/, '') : phrase;
 }
 
@@ -53,10 +58,14 @@ function scoreEventPhrase(name, { text, following }) {
   const predicateScore = EVENT_PREDICATE.test(following)
     ? 2
     : Number(/^[はを]/.test(following)) / 2;
-  return (isEventNoun ? 3 : 0) + predicateScore + Number(/[」』]$/.test(text));
+  return (
+    (isEventNoun ? 3 : 0) + predicateScore + (/[」』]$/.test(text) || SUBJECT.test(name) ? 1.5 : 0)
+  );
 }
 
 function scoreDeadlinePhrase(name, { text, following }) {
+  if (SUBJECT.test(name)) return 1;
+  if (APPLICANT.test(text + following) && !/^(?:ご?希望|参加|出席)/.test(name)) return 2.5;
   if (
     /^[でに]/.test(following) &&
     !following.startsWith('について') &&
@@ -79,11 +88,13 @@ export function listJapaneseNames(sentence, isDeadline) {
     const name = trimPhrase(isDeadline ? phrase.text.replace(DEADLINE_SUFFIX, '') : phrase.text);
     if (
       name === '' ||
+      /^ま[すし]/.test(phrase.following) ||
       (NON_EVENT.test(name) && !(EVENT_ENDING.test(name) && !/^[こそ]の日$/.test(name)))
     )
       return [];
     return {
       text: cleanTitle(name),
+      isLesson: SUBJECT.test(name),
       score: (isDeadline ? scoreDeadlinePhrase : scoreEventPhrase)(name, phrase),
     };
   });

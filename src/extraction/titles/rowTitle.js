@@ -10,13 +10,14 @@ import { cleanTitle } from './cleanTitle';
 const pattern = compilePattern('i');
 
 const FIELD_SEPARATOR =
-  /[\t\uE001→⇒]|\s[-–/]\s|–|\.{2,}|・{2,}|(?<!\d):|;|,\s(?=[a-z])|\s@\s?|!\s/g;
-const TIME_CUE = `(?:${ja.MEETING_WORDS}|${ja.RECEPTION_WORDS}|${ja.END_WORDS}|開始|開演|開会|出発)`;
+  /[\t\uE001→⇒•]|\s[-–/]\s|–|\.{2,}|・{2,}|(?<!\d):|;|,\s(?=[a-z])|\s@\s?|!\s/g;
+const TIME_CUE = `(?:${ja.MEETING_WORDS}|${ja.RECEPTION_WORDS}|${ja.END_WORDS}|開始|開演|開会|開式|出発|登校|登園)`;
 const WORDS_BEFORE_TIME = pattern`(?:,? ?\b(?:(?:starts?|starting|begins?|meet|from|at|by|between) )+|(?<=^|[\s(、])${TIME_CUE}[ :]?)$`;
 const WORDS_AFTER_TIME = pattern`^(?:頃|ごろ|から|より|まで|[~ ])*(?:\S{0,6}${TIME_CUE}(?=$|[\s)、]))?`;
 const FILLER = pattern`
-  ^(?:まで|までに|から|より|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
+  ^(?:まで|までに|から|より|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|第?\d[回日]目?|午[前後]の部|通常.{0,4}|(?:day|session) \d|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
 const TRAILING_WORDS = /(?: (?:on|by|from|at|is|are)| (?:in|at) the [a-z ]+|まで|は)$/;
+const SCHOOL_NAME = /^\w+(?: \w+)? (?:elementary|primary|academy)(?: school)?$/i;
 const MAX_JAPANESE_TITLE_LENGTH = 18;
 const MAX_JOINED_TITLE_LENGTH = 24;
 
@@ -48,6 +49,7 @@ function dropTrailingNotes(field) {
 function isTitleField(field) {
   return (
     !FILLER.test(field) &&
+    !SCHOOL_NAME.test(field) &&
     !isSentence(field) &&
     !(EMPTY_VALUE.test(field) && !/^no /i.test(field)) &&
     (!PLACE.test(removeParentheses(field)) || EVENT_NAME.test(field))
@@ -55,7 +57,9 @@ function isTitleField(field) {
 }
 
 /** Returns the title among the fields of a schedule row, or null. U+E001 stands for a date. */
-export function readRowTitle(text) {
+export function readRowTitle(rowText) {
+  // A date that ends a cell belongs to that cell's words: "Open all day | Bookings close 25 June".
+  const text = rowText.replace(/^.*\t(?=[^\t]*[a-z]{3}[^\t]* \uE001$)/, '');
   const fields = splitOutsideBrackets(replaceTimesWithTabs(text), FIELD_SEPARATOR)
     .map((field) => cleanTitle(dropTrailingNotes(field)).replace(TRAILING_WORDS, ''))
     .filter(isTitleField);

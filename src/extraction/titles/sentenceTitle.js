@@ -3,6 +3,12 @@ import { findTimes } from '../times/findTimes';
 import { listEnglishNames } from './englishSentenceTitle';
 import { listJapaneseNames } from './japaneseSentenceTitle';
 
+// A common noun, such as "fundraiser", says less than the heading above it.
+const GENERIC_NAME =
+  /^[a-z][a-z' -]*$|^[A-Z][a-z]+ class$|^(?:お?休み|イベント|会|式|大会|教室|体験|見学|検査|検診|健診|作業|販売|振替日?)$/;
+// These only refer back to an event that was named earlier.
+const BARE_NAME =
+  /^(?:trip|visit|excursion|event|session|meeting|program(?:me)?|workshop|camp|show|performance|party|標記の?.*|本?会|イベント|式|見学|体験|作業|検査)$/i;
 const MIN_SCORE = 1.5;
 const MIN_CERTAIN_SCORE = 3;
 
@@ -26,6 +32,9 @@ export function readSentenceTitle(sentence, isDeadline = false) {
   if (!best || best.score < (isDeadline ? 1 : MIN_SCORE)) return null;
   return {
     text: best.text[0].toUpperCase() + best.text.slice(1),
+    isLesson: Boolean(best.isLesson),
+    isBare: BARE_NAME.test(best.text),
+    isGeneric: GENERIC_NAME.test(best.text),
     isCertain: best.score >= MIN_CERTAIN_SCORE,
   };
 }

@@ -29,11 +29,15 @@ export const RECEPTION_WORD = compileWords(jaGrammar.RECEPTION_WORDS, enGrammar.
 export const START_WORD = compileWords(jaGrammar.START_WORDS, enGrammar.START_WORDS);
 
 export const EVENT_NAME = pattern`${jaEvents.EVENT_NOUNS}(?:[」』\s(・、]|$)|\b${enEvents.EVENT_NOUNS}s?\b`;
+export const DEADLINE_NAME = pattern`(?:${jaEvents.DEADLINE_NOUNS}|\b${enEvents.DEADLINE_NOUNS}s?)$`;
+export const LESSON = pattern`^${jaEvents.SUBJECTS}$`;
 export const AUDIENCE = pattern`^(?:${jaEvents.AUDIENCES}(?:のみ|対象)?|${enEvents.AUDIENCES}(?: only)?)$`;
 export const PLACE = pattern`
   ${jaEvents.PLACE_NOUNS}$|^(?:(?:in|at) )?(?:the )?(?:school |main |sports )?${enEvents.PLACE_NOUNS}$`;
 export const PUBLIC_HOLIDAY = pattern`^${jaEvents.PUBLIC_HOLIDAYS}$|${enEvents.PUBLIC_HOLIDAYS}`;
 
+export const BIRTHDAY_HEADING =
+  /誕生日おめでとう|たんじょう(?:び|日)おめでとう|生まれの(?:お友|おとも)|birthdays?$/i;
 export const BOILERPLATE = pattern`${jaLabels.BOILERPLATE}|${enLabels.BOILERPLATE}`;
 export const GENERIC_HEADING = pattern`^(?:${jaLabels.GENERIC_HEADINGS}|${enLabels.GENERIC_HEADINGS})$`;
 export const MASTHEAD_WORD = pattern`${jaLabels.MASTHEAD_WORDS}|${enLabels.MASTHEAD_WORDS}`;

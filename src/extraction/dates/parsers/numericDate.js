@@ -1,3 +1,4 @@
+import { EVENT_NAME } from '../../vocabulary';
 import { compilePattern, containsJapanese, findMatches, getMatchEnd } from '../../text/patterns';
 import * as en from '../../vocabulary/en/grammar';
 import * as ja from '../../vocabulary/ja/grammar';
@@ -16,12 +17,12 @@ const YEARLESS = pattern`${START}(\d{1,2})([/.])(\d{1,2})${END}`;
 
 const FRACTION_PREFIX = compilePattern(
   'i',
-)`(?:${ja.FRACTION_PREFIXES}|\b${en.FRACTION_PREFIXES} |\d[と ]|[+=×÷])$`;
+)`(?:${ja.FRACTION_PREFIXES}|\b${en.FRACTION_PREFIXES} |\d ?と ?|\d |[+=×÷])$`;
 const FRACTION_SUFFIX = compilePattern(
   'i',
 )`^(?:${ja.FRACTION_SUFFIXES}| ${en.FRACTION_SUFFIXES}\b|[+=×÷])`;
 const DATE_PREFIX = compilePattern('i')`(?:^|\b${en.DATE_PREPOSITIONS} |[:\t,–-] ?|\.\.|・・)$`;
-const DATE_SUFFIX = /^(?:\s?[~–-]|[にはの]|まで|から|より|締|〆|\t|$)/;
+const DATE_SUFFIX = /^(?:\s?[~–-]|[にはの]|まで|から|より|締|〆|\t)/;
 const MAX_COMMON_DENOMINATOR = 8;
 
 function hasDateContext(match, text) {
@@ -32,7 +33,7 @@ function hasDateContext(match, text) {
   if (FRACTION_SUFFIX.test(after)) return false;
   if (FRACTION_PREFIX.test(before)) return !isLikeFraction && /^(?:に|まで|から)/.test(after);
   if (DATE_PREFIX.test(before) || DATE_SUFFIX.test(after)) return true;
-  return !isLikeFraction && (containsJapanese(text) || /^[).]/.test(after));
+  return !isLikeFraction || (after === '' && EVENT_NAME.test(before));
 }
 
 function parseYearFirst(match) {

@@ -5,7 +5,7 @@ import { createToken } from './dateToken';
 
 const pattern = compilePattern('gi');
 
-const JAPANESE_DAY = pattern`(${Object.keys(ja.RELATIVE_DAY_OFFSETS).join('|')})(?![一-鿿]?[へをがも]|香|なろ)`;
+const JAPANESE_DAY = pattern`(${Object.keys(ja.RELATIVE_DAY_OFFSETS).join('|')})(?![へを]|香|なろ)`;
 const JAPANESE_WEEK = pattern`
   (?:(${Object.keys(ja.RELATIVE_WEEK_OFFSETS).join('|')})|今度|次)の?[ 、]?(${JAPANESE_WEEKDAY})曜日?`;
 const ENGLISH_DAY = /\b(?:(tomorrow)|tonight|(?<=due )today)\b/gi;

@@ -9,8 +9,9 @@ export const EVENT_NOUNS = anyOf`
   assembly|assemblies|service|mass|ceremony|graduation|celebration|presentation|exhibition|expo|open house|orientation|induction
   meeting|AGM|conference|consultation|interview|workshop|session|lesson|class|club|course|program|programme|training|practice|talk
   test|testing|exam|assessment|check|screening|vaccination|immuni[sz]ation|clinic|drill|photo|photograph|picture|retake|SATs|NAPLAN
-  run|race|match|game|tournament|competition|contest|challenge|olympics|athletics|country|swimming|meet|\w+-?a-?thon|event|lab
+  run|race|match|game|tournament|competition|contest|challenge|olympics|athletics|country|swimming|(?<=(?:swim|track|country) )meet|\w+-?a-?thon|event|lab
   holiday|break|vacation|recess|half[- ]term|closure|dismissal|release|INSET
+  (?:forest|summer|outdoor|bike) school|fieldwork|fixture|spectacular|spree|chapel|liturgy|communion|seminar|webinar|forum|campout|cook-?out|jamboree|clean-?up
 `;
 
 /** The last word of something that is handed in or paid by a deadline, in the singular. */
@@ -33,7 +34,7 @@ export const EVENT_PREDICATES = anyOf`
 /** Noun phrases that never name an event. */
 export const NON_EVENT_NOUNS = anyOf`
   child(?:ren)?|students?|pupils?|parents?|carers?|famil(?:y|ies)|everyone|staff|teachers?|class(?:es)?|school|topic|date|time|deadline|cost
-  (?:year|grade|room|class) \w+|reception|kindergarten|(?:(?:next|this|last|following|same|whole|all|first|that|each|big|special|great|fun|full) )?(?:day|week|morning|afternoon|evening|night|term|year|event|one)
+  (?:year|grade|room|class) \d\w*|reception|kindergarten|(?:(?:next|this|last|following|same|whole|all|first|that|each|big|special|great|fun|full) )?(?:day|week|morning|afternoon|evening|night|term|year|event|one)
 `;
 
 export const PLACE_NOUNS = anyOf`hall|gym|gymnasium|library|cafeteria|playground|field|oval|auditorium|classrooms?|church|room \d+|office|gate|park`;

@@ -21,6 +21,7 @@ export const ABBREVIATIONS = anyOf`
 export const FINITE_VERBS = anyOf`
   is|are|was|were|will|shall|would|should|must|can|cannot|could|has|have|had|please|we|you|they|I
   us|it's|\w+n't|\w+'ll|\w+'re|takes? place|runs from|needs? to|thank|thanks|remember|join
+  did|went|came|took|won|enjoyed|raised|loved|congratulations|needs? an?|should|let's|there's
 `;
 
 /** Words that never start or end the name of an event or a supply. */
@@ -54,6 +55,7 @@ export const DATE_PREPOSITIONS = anyOf`
 `;
 export const FRACTION_PREFIXES = anyOf`
   years?|yrs?|grades?|class|rooms?|phase|stage|level|page|pages|term|week|about|nearly|over|ref:?|size|ages?
+  (?:average|score|mark|total) of|scored?|earned|got|open|available
 `;
 export const FRACTION_SUFFIXES = anyOf`of|cups?|tsp|tbsp|inch(?:es)?|miles?|hours?|credit|price|off|full|class(?:es)?|students`;
 

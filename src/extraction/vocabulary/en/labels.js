@@ -41,7 +41,7 @@ export const GENERIC_HEADINGS = anyOf`
 export const BOILERPLATE = anyOf`
   ^(?:dear|hello|hi|yours|sincerely|(?:kind|warm|best) (?:regards|wishes)|regards|with (?:best|thanks)|many thanks|signed|signature|mrs?|ms|miss|dr)\b
   (?:primary|elementary|junior|infant|middle|high|public|community|grammar|nursery) school$|\b(?:academy|elementary|primary|preschool|college)$
-  \b(?:head ?teacher|principal|tel|telephone|phone|fax|our ref)\b|@\w|www\.|^page \d|\b(?:road|street|lane|avenue)$
+  \b(?:head ?teacher|principal|tel|ph|telephone|phone|fax|our ref)\b|@\w|www\.|^page \d|\b(?:road|street|lane|avenue)$
 `;
 export const MASTHEAD_WORDS = anyOf`
   \b(?:newsletter|bulletin|news|issue|issued|edition|volume|vol|posted|published|updated|sent|printed|revised|rev|week (?:of|ending|\d+))\b

@@ -53,14 +53,14 @@ export const DEADLINE_WORDS = anyOf`締め?切り?|〆切り?|しめ?きり|締�
 export const DURATION_SUFFIXES = anyOf`間|目|分|後|前|以[上内下]|程|時|中|おき|ごと|あたり|当たり|連続|ほど|かけ|\d+[回円時分杯食]`;
 export const DURATION_PREFIXES = anyOf`あと|残り|約|[^午]後|週|泊|毎月|年間|計|全|最大|最低|第|日数は?`;
 
-export const FRACTION_PREFIXES = anyOf`約|さじ|全体の|の|およそ|分数`;
+export const FRACTION_PREFIXES = anyOf`約|さじ|全体の|の|およそ|分数|既読 ?|回答率? ?`;
 export const FRACTION_SUFFIXES = anyOf`本|枚|個|カップ|程度|ほど|以[上下]|量|サイズ|成人|ページ|頁|拍子|[をが]|にな|に[切減折]`;
 
-export const MEETING_WORDS = anyOf`集合|あつま|集ま|しゅうごう`;
-export const START_WORDS = anyOf`開始|開演|開会|開式|開催|始ま|はじま|スタート|出発|行い|実施|開き`;
-export const RECEPTION_WORDS = anyOf`受付|受け付け|開場|開門|入場|登校|登園`;
+export const MEETING_WORDS = anyOf`集合|あつま|集ま|しゅうごう|来て|お越し`;
+export const START_WORDS = anyOf`開始|開演|開会|開式|開催|始ま|はじま|スタート|行い|実施|開き`;
+export const RECEPTION_WORDS = anyOf`受付|受け付け|開場|開門|入場`;
 export const END_WORDS = anyOf`
-  下校|降園|解散|終了|帰校|帰着|帰園|到着|閉会|閉式|お迎え|おむかえ|退所|げこう|終わ|閉門
+  (?:下校|お迎え)(?!訓練|指導)|降園|解散|終了|帰校|帰着|帰園|到着|閉会|閉式|おむかえ|退所|げこう|終わ|閉門
 `;
 /** A time beside these words is the time of a notice, not of the event. */
 export const NOTIFICATION_WORDS = anyOf`連絡|メール|配信|判断|決定|お知らせします|電話|問い?合`;

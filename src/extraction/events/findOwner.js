@@ -1,0 +1,115 @@
+import {
+  areKeysSimilar,
+  containsKey,
+  createTitleKey,
+  haveSameEnding,
+} from '../titles/compareTitles';
+import { TITLE_SOURCE } from './title';
+
+const MAX_REQUEST_DISTANCE = 2;
+const SAME_DAY_WORD = /当日|on the day/i;
+
+const isEvent = ({ role }) => role === 'event';
+const hasDateLabel = ({ statement }) => statement.label?.role === 'date';
+
+function findClosestInLength(events, key) {
+  const getCost = ({ titleKey }) => Math.abs(titleKey.length - key.length);
+  return events.reduce(
+    (best, event) => (!best || getCost(event) < getCost(best) ? event : best),
+    null,
+  );
+}
+
+/** Finds the event that a sentence names. One title may list several: 着任式・始業式. */
+function findEventInText(text, events) {
+  const key = createTitleKey(text);
+  const isNamed = (event) => {
+    event.titlePartKeys ??= event.title.text.split(/[・、]/).map(createTitleKey);
+    return event.titlePartKeys.some((partKey) => containsKey(key, partKey));
+  };
+  return findClosestInLength(events.filter(isNamed), key);
+}
+
+/** Finds the event that a heading names, in full or in part. */
+function findEventByName(name, events) {
+  const key = createTitleKey(name);
+  const findBest = (matches) =>
+    findClosestInLength(
+      events.filter(({ titleKey }) => matches(titleKey, key)),
+      key,
+    );
+  return (
+    findBest(containsKey) ??
+    findEventInText(name, events) ??
+    findBest(areKeysSimilar) ??
+    findBest(haveSameEnding)
+  );
+}
+
+function findPrecedingMention({ section, index, paragraph, marker, label, isSentence }) {
+  const last = section.mentions.findLast(
+    ({ statement, role }) => statement.index < index && (role === 'event' || role === 'deadline'),
+  );
+  if (last?.statement.paragraph === paragraph && (!last.statement.isSentence || isEvent(last)))
+    return last;
+  const findLastEvent = (predicate) =>
+    section.mentions.findLast(
+      (mention) => mention.statement.index < index && isEvent(mention) && predicate(mention),
+    );
+  const event = findLastEvent(hasDateLabel) ?? findLastEvent(() => true);
+  if (!event || label) return event;
+  // Items of one bulleted list, and later paragraphs below a schedule, are about other things.
+  const isSiblingItem =
+    /^[^\d※]$/.test(marker) && event.statement.paragraph.text.startsWith(marker);
+  const isFar =
+    isSentence &&
+    !section.isEventName &&
+    !hasDateLabel(event) &&
+    section.mentionCounts.event > 1 &&
+    index - event.statement.index > MAX_REQUEST_DISTANCE &&
+    event.statement.paragraph !== paragraph;
+  return isSiblingItem || isFar ? null : event;
+}
+
+function findFollowingMention({ section, index, label, paragraph }) {
+  const event = section.mentions.find(
+    (mention) => mention.statement.index > index && isEvent(mention),
+  );
+  if (!event) return null;
+  const isSectionTopic =
+    hasDateLabel(event) ||
+    event.title?.text === section.title ||
+    event.title?.source === TITLE_SOURCE.heading;
+  return isSectionTopic || (!label && event.statement.paragraph === paragraph) ? event : null;
+}
+
+/** In a notice about one event, later subheadings such as 持ち物 or お願い still belong to it. */
+function findNoticeEvent({ index }, events) {
+  if (events.every(({ titleKey }) => areKeysSimilar(titleKey, events[0].titleKey)))
+    return events[0];
+  const last = events.findLast(({ statement }) => statement.index < index);
+  const labelled = events.findLast((event) => event.statement.index < index && hasDateLabel(event));
+  return labelled ?? (last?.statement.section.mentionCounts.event === 1 ? last : null);
+}
+
+/** Returns the mention that an undated statement's supplies or time belong to, or null. */
+export function findOwner(statement, titledEvents) {
+  const { section, label, text, paragraph, isSentence, marker } = statement;
+  const subject = label?.subject && findEventByName(label.subject, titledEvents);
+  if (subject) return subject;
+  const preceding = findPrecedingMention(statement);
+  if (preceding?.statement.paragraph === paragraph) return preceding;
+  const owner =
+    ((isSentence || marker === '※') && findEventInText(text, titledEvents)) ||
+    preceding ||
+    findFollowingMention(statement) ||
+    (section.title && findEventByName(section.title, titledEvents));
+  if (owner) return owner;
+
+  const deadline = section.mentions.find(({ role }) => role === 'deadline');
+  const isSubsection = !section.title || (label && (statement.isListItem || !section.isEventName));
+  const isListForDeadline = statement.isListItem && label.name === '';
+  if (deadline && (!isSubsection || isListForDeadline)) return deadline;
+  const belongsToNotice = isSubsection && (label || !isSentence || SAME_DAY_WORD.test(text));
+  return (belongsToNotice && findNoticeEvent(statement, titledEvents)) || deadline || null;
+}
