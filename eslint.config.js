@@ -37,6 +37,6 @@ module.exports = defineConfig([
   },
   {
     files: ['{benchmarks,test}/**/*.js'],
-    languageOptions: { globals: globals.jest },
+    languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } },
   },
 ]);

@@ -9,6 +9,7 @@ function createPhoneProject(platform, testMatch, excludedSuffixes) {
     preset: `jest-expo/${platform}`,
     testMatch,
     testPathIgnorePatterns: excludedSuffixes.map((suffix) => `\\.${suffix}\\.test\\.js$`),
+    testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
