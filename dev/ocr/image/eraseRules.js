@@ -75,8 +75,9 @@ export function isFrameCorner({ width, marks }, component) {
   let touchedRules = 0;
   for (const { y, left, right } of component.runs) {
     for (let row = y - CORNER_REACH; row <= y + CORNER_REACH; row++) {
-      touchedRules |= marks[row * width + left - CORNER_REACH];
-      touchedRules |= marks[row * width + right + CORNER_REACH - 1];
+      for (let x = left - CORNER_REACH; x < right + CORNER_REACH; x++) {
+        touchedRules |= marks[row * width + x];
+      }
     }
   }
   return (

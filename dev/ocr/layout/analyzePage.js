@@ -70,5 +70,5 @@ export function analyzePage(photo) {
   const columns = groupLines(components.map(transposeBox), textHeight, () => false);
   const isVertical =
     countAlignedParts(columns, textHeight) > 2 * countAlignedParts(rows, textHeight);
-  return { image, toSourcePoint, textHeight, lines: isVertical ? columns : rows, isVertical };
+  return { image, toSourcePoint, lines: isVertical ? columns : rows, isVertical };
 }

@@ -10,6 +10,8 @@ const MIN_LINE_HEIGHT = 0.35;
 
 const SLOPES = Array.from({ length: 41 }, (_, index) => (index - 20) * 0.002);
 const MIN_SLOPED_ASPECT_RATIO = 8;
+// Relative to the line's tallest component.
+const MIN_HEIGHT_WITH_FURIGANA = 1.3;
 
 function joinNeighbors(groups, areNeighbors, searchDistance) {
   const sorted = [...groups].sort((a, b) => a.top - b.top);
@@ -40,6 +42,18 @@ function fitBand(line) {
     .reduce((best, band) => (getHeight(band) < getHeight(best) - 1 ? band : best), measureBand(0));
 }
 
+/** Furigana that touches its line would make the line's characters too small to read. */
+function dropFurigana(line) {
+  const maxHeight = Math.max(...line.parts.map(getHeight));
+  if (getHeight(line) < maxHeight * MIN_HEIGHT_WITH_FURIGANA) return line;
+  const tallParts = line.parts.filter((part) => getHeight(part) >= maxHeight * 0.7);
+  const parts = line.parts.filter((part) => {
+    const neighbors = tallParts.filter((tall) => getHorizontalGap(part, tall) < maxHeight * 4);
+    return neighbors.length === 0 || (part.top + part.bottom) / 2 > mergeBoxes(neighbors).top;
+  });
+  return fitBand({ ...mergeBoxes(parts), parts });
+}
+
 /**
  * Groups component boxes into horizontal lines, which end at a wide gap or where
  * `areSeparated(a, b)` holds. A line is a box with its `parts` and a `slope`; its `top` and
@@ -51,6 +65,7 @@ export function groupLines(boxes, textHeight, areSeparated) {
     const scale = Math.max(textHeight, Math.min(maxHeight, minHeight * 2));
     const isTrailingComma =
       minHeight < textHeight * MAX_FRAGMENT_HEIGHT &&
+      (getHeight(a) < getHeight(b) ? a.top > b.top : b.top > a.top) &&
       getVerticalGap(a, b) < 0 &&
       getHorizontalGap(a, b) < textHeight * 0.3;
     return (
@@ -71,5 +86,8 @@ export function groupLines(boxes, textHeight, areSeparated) {
   groups = joinNeighbors(groups, areSideBySide, 0);
   groups = joinNeighbors(groups, areStacked, textHeight);
   groups = joinNeighbors(groups, areSideBySide, 0);
-  return groups.map(fitBand).filter((line) => getHeight(line) >= textHeight * MIN_LINE_HEIGHT);
+  return groups
+    .map(fitBand)
+    .map(dropFurigana)
+    .filter((line) => getHeight(line) >= textHeight * MIN_LINE_HEIGHT);
 }

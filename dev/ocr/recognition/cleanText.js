@@ -1,4 +1,4 @@
-// Each entry undoes a systematic habit of a Tesseract model. None guesses at words.
+// Each entry undoes a systematic habit of a Tesseract model.
 const REPLACEMENTS = {
   jpn: [
     // Wide gaps are read as underscores.
@@ -9,6 +9,15 @@ const REPLACEMENTS = {
     [/(?<=(?<![\d/:.])\d{1,3}) (?=\d(?: ?\d)*円|\d[年日時分名])/g, ''],
     [/(?<=(?<![\d/:.])1) (?=[0-2]月)/g, ''],
     [/(?<=\d)[ー一](?=\d)/g, '-'],
+    // Kanji numerals are read as the kana of the same shape.
+    [/[ニこ](?=十|〇)|(?<=[十〇])[ニこ](?=[年月日時分])|(?<![ァ-ー])ニ(?=[年月日時])/g, '二'],
+    [/(?<![ぁ-んァ-ー\d)])ー(?=[年月日時])/g, '一'],
+    // Look-alikes in a position where a date allows only one character.
+    [/[信今合]和(?= ?[\d元一-十]{1,2}年)/g, '令和'],
+    [/(?<=\d月\d{1,2})[白目曰]/g, '日'],
+    [/(?<=日\()用(?=\))/g, '月'],
+    // Angle brackets around a heading.
+    [/^[くぐて<](?=.+>$)/, '<'],
   ],
   // The English model lacks the bullet.
   eng: [[/^[+«»*°¢](?= )|(?<= )[«»](?= )/g, '•']],

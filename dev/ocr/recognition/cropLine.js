@@ -3,7 +3,7 @@ import { getHeight, getWidth } from '../layout/boxes';
 
 // In source pixels: keeps the anti-aliased edge of the strokes.
 const BLEED = 2;
-const LINE_HEIGHT = 36;
+export const LINE_HEIGHT = 36;
 
 function stretchContrast(image) {
   const inkLevel = Math.min(getPercentile(image, 0.005), WHITE / 2);

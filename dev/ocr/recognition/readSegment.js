@@ -1,4 +1,5 @@
-import { cropLine } from './cropLine';
+import { LINE_HEIGHT, cropLine } from './cropLine';
+import { dropSpuriousCharacters } from './dropSpuriousCharacters';
 import { mergeReadings } from './vote';
 
 // Tried in order until two agree. Tesseract scales a raw line by its margin, any other by its text.
@@ -15,8 +16,11 @@ const MIN_AGREEING_CONFIDENCE = 80;
 const removeSpaces = (text) => text.replace(/ /g, '');
 
 /** Reads `segment`, a box of `image` with a `slope`, once. Returns `{ text, confidence }`. */
-export function readOnce(engine, image, segment, language, rendering = RENDERINGS[0]) {
-  return engine.readImage(cropLine(image, segment, rendering), language, rendering.isRaw);
+export async function readOnce(engine, image, segment, language, rendering = RENDERINGS[0]) {
+  const crop = cropLine(image, segment, rendering);
+  const reading = await engine.readImage(crop, language, rendering.isRaw);
+  const text = dropSpuriousCharacters(reading, LINE_HEIGHT * rendering.stretch);
+  return { text, confidence: reading.confidence };
 }
 
 /** Like `readOnce`, but reads several renderings and returns their consensus. */

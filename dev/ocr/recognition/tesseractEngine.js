@@ -8,6 +8,15 @@ const CONFIG = {
   tessedit_do_invert: '0',
 };
 
+function listCharacters({ blocks }) {
+  return blocks
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words)
+    .flatMap((word) => word.symbols)
+    .map(({ text, confidence, bbox }) => ({ text, confidence, left: bbox.x0, right: bbox.x1 }));
+}
+
 /**
  * Owns one Tesseract worker per language ('jpn' or 'eng'), each created on first use with the
  * asset paths from `getWorkerOptions(language)`.
@@ -32,13 +41,17 @@ export function createTesseractEngine(getWorkerOptions) {
   }
 
   return {
-    /** Reads an image of one line. Returns its `text` and `confidence` (0 to 100). */
+    /** Reads an image of one line. Returns its `text`, `characters` and `confidence` (0 to 100). */
     async readImage(image, language, isRaw) {
       const worker = await getWorker(language);
-      const { data } = await worker.recognize(encodePgm(image), {
-        tessedit_pageseg_mode: isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
-      });
-      return { text: data.text.trim().replace(/\s+/g, ' '), confidence: data.confidence };
+      const { data } = await worker.recognize(
+        encodePgm(image),
+        {
+          tessedit_pageseg_mode: isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
+        },
+        { blocks: true },
+      );
+      return { text: data.text, confidence: data.confidence, characters: listCharacters(data) };
     },
 
     async terminate() {

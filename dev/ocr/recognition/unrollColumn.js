@@ -6,7 +6,6 @@ import { findClusters, getLineTop, mergeParts } from '../layout/clusters';
 
 // In column thicknesses.
 const MAX_CHARACTER_LENGTH = 1.04;
-const PITCH = 1.08;
 const MIN_SPACE_LENGTH = 0.95;
 
 function isPunctuation(box, column) {
@@ -29,6 +28,12 @@ function isLongVowelMark(box, column) {
 /** Joins clusters into the fewest, and then the most compact, characters. */
 function findCharacters(column) {
   const clusters = findClusters(column);
+  // The space above an opening bracket tells it from the top stroke of a character such as 前.
+  const standsAlone = clusters.map(
+    (box, index) =>
+      isPunctuation(box, column) ||
+      (isBracket(box, column) && box.left - clusters[index - 1]?.right > getHeight(column) / 2),
+  );
   const best = [{ cost: 0, characters: [] }];
   clusters.forEach((_, end) => {
     best[end + 1] = { cost: Infinity };
@@ -37,8 +42,7 @@ function findCharacters(column) {
       const character = mergeParts(members.flatMap(({ parts }) => parts));
       const length = getWidth(character) / getHeight(column);
       const isJoinable =
-        length <= MAX_CHARACTER_LENGTH &&
-        !members.some((box) => isPunctuation(box, column) || isBracket(box, column));
+        length <= MAX_CHARACTER_LENGTH && !standsAlone.slice(start, end + 1).includes(true);
       if (start < end && !isJoinable) break;
       const cost = best[start].cost + 1 + length / 2;
       if (cost < best[end + 1].cost) {
@@ -70,7 +74,7 @@ function createCellSampler(pageImage, character, column) {
 
 /** Sets the characters of a column side by side. Returns the `image` and its one `line`. */
 export function unrollColumn(pageImage, column) {
-  const cellSize = Math.round(getHeight(column) * PITCH);
+  const cellSize = Math.round(getHeight(column));
   const cells = findCharacters(column).flatMap((character, index, characters) => {
     const previous = characters[index - 1];
     const hasSpace =
@@ -89,9 +93,5 @@ export function unrollColumn(pageImage, column) {
       image.pixels[y * image.width + x] = sampleCell((x % cellSize) - center, y - center);
     }
   }
-  const inset = (cellSize - getHeight(column)) / 2;
-  return {
-    image,
-    line: { left: 0, right: image.width, top: inset, bottom: cellSize - inset, slope: 0 },
-  };
+  return { image, line: { left: 0, right: image.width, top: 0, bottom: cellSize, slope: 0 } };
 }
