@@ -5,7 +5,8 @@ import { getDecodedSize, recognizePhoto } from './recognizePhoto';
 // copyOcrAssets.js provides these files. tesseract.js would fetch an omitted one from a CDN.
 const WORKER_OPTIONS = {
   workerPath: '/ocr/worker.min.js',
-  corePath: '/ocr/tesseract-core-simd-lstm.wasm.js',
+  // The smaller LSTM-only core logs an error for each legacy setting in the Japanese model.
+  corePath: '/ocr/tesseract-core-simd.wasm.js',
   langPath: '/ocr',
 };
 

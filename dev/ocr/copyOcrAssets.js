@@ -6,7 +6,7 @@ const { getModelPath } = require('./modelPaths');
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'public', 'ocr');
 const ASSET_PATHS = [
   require.resolve('tesseract.js/dist/worker.min.js'),
-  require.resolve('tesseract.js-core/tesseract-core-simd-lstm.wasm.js'),
+  require.resolve('tesseract.js-core/tesseract-core-simd.wasm.js'),
   getModelPath('jpn'),
   getModelPath('eng'),
 ];

@@ -46,6 +46,13 @@ export function findComponents(image, threshold = INK_THRESHOLD) {
   return sets.listSets().map(createComponent);
 }
 
+/** Returns the gray levels of a component's pixels. */
+export function listLevels({ width, pixels }, { runs }) {
+  return runs.flatMap(({ y, left, right }) => [
+    ...pixels.subarray(y * width + left, y * width + right),
+  ]);
+}
+
 /** Paints the components white, in place. */
 export function eraseComponents({ width, pixels }, components) {
   for (const { y, left, right } of components.flatMap(({ runs }) => runs)) {

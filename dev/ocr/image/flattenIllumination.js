@@ -1,4 +1,12 @@
-import { WHITE, createGrayImage, getPercentile, renderImage, samplePixel } from './grayImage';
+import { eraseDesk } from './eraseDesk';
+import {
+  WHITE,
+  createGrayImage,
+  downsampleImage,
+  getPercentile,
+  renderImage,
+  samplePixel,
+} from './grayImage';
 
 const CELL_SIZE = 4;
 // The window must be wider than the thickest stroke, or that stroke counts as background.
@@ -9,18 +17,6 @@ const PAPER_RATIO = 0.94;
 const MAX_INK_LEVEL = 215;
 const TARGET_INK_LEVEL = 40;
 const MAX_CONTRAST_GAIN = 2.5;
-
-function downsampleImage({ width, height, pixels }) {
-  return renderImage(Math.ceil(width / CELL_SIZE), Math.ceil(height / CELL_SIZE), (column, row) => {
-    let sum = 0;
-    for (let y = row * CELL_SIZE; y < (row + 1) * CELL_SIZE; y++) {
-      for (let x = column * CELL_SIZE; x < (column + 1) * CELL_SIZE; x++) {
-        sum += pixels[Math.min(y, height - 1) * width + Math.min(x, width - 1)];
-      }
-    }
-    return sum / CELL_SIZE ** 2;
-  });
-}
 
 /** Filters each row and transposes the result, so two passes apply a square window. */
 function filterRows({ width, height, pixels }, radius, selectValue) {
@@ -53,7 +49,7 @@ function darkenFaintInk(image) {
  */
 export function flattenIllumination(image) {
   const { width, height, pixels } = image;
-  const cells = downsampleImage(image);
+  const cells = downsampleImage(image, CELL_SIZE);
   const radius = Math.max(
     MIN_WINDOW_RADIUS,
     Math.round(Math.max(cells.width, cells.height) * WINDOW_RADIUS_RATIO),
@@ -70,5 +66,6 @@ export function flattenIllumination(image) {
       flattened.pixels[y * width + x] = (WHITE * (pixels[y * width + x] + 1)) / (paper + 1);
     }
   }
+  eraseDesk(flattened, image);
   return darkenFaintInk(flattened);
 }

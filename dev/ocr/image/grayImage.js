@@ -28,6 +28,19 @@ export function renderImage(width, height, getValue) {
   return image;
 }
 
+/** Averages each square of `cellSize` pixels into one pixel. */
+export function downsampleImage({ width, height, pixels }, cellSize) {
+  return renderImage(Math.ceil(width / cellSize), Math.ceil(height / cellSize), (column, row) => {
+    let sum = 0;
+    for (let y = row * cellSize; y < (row + 1) * cellSize; y++) {
+      for (let x = column * cellSize; x < (column + 1) * cellSize; x++) {
+        sum += pixels[Math.min(y, height - 1) * width + Math.min(x, width - 1)];
+      }
+    }
+    return sum / cellSize ** 2;
+  });
+}
+
 /** Returns the gray level below which `fraction` of the pixels lie. */
 export function getPercentile({ pixels }, fraction) {
   const histogram = new Uint32Array(WHITE + 1);

@@ -1,12 +1,15 @@
-import { eraseComponents, findComponents } from '../image/components';
+import { eraseComponents, findComponents, listLevels } from '../image/components';
 import { deskewImage } from '../image/deskew';
 import { eraseRules, hasRuleBetween, isFrameCorner } from '../image/eraseRules';
 import { flattenIllumination } from '../image/flattenIllumination';
 import { invertDarkBands } from '../image/invertDarkBands';
 import { getHeight, getSize, getWidth, transposeBox } from './boxes';
+import { findClusters } from './clusters';
 import { findDottedRules } from './dottedRules';
 import { groupLines } from './groupLines';
 
+// A dense page has under 15,000 components. More are noise, which would take minutes to group.
+const MAX_COMPONENT_COUNT = 40_000;
 const MIN_CHARACTER_SIZE = 6;
 const MAX_CHARACTER_ASPECT_RATIO = 3;
 // Many characters consist of several components, so the median would be too small.
@@ -16,6 +19,7 @@ const MAX_COMPONENT_SIZE = 6;
 const MIN_COMPONENT_AREA = 4;
 // A speck lighter than this is noise, such as a remnant of a rule or of the page's edge.
 const MAX_SPECK_LEVEL = 160;
+const MIN_INKED_WIDTH_SHARE = 0.6;
 
 function estimateTextHeight(image) {
   const sizes = findComponents(image)
@@ -31,22 +35,27 @@ function estimateTextHeight(image) {
 }
 
 function findCharacterComponents(image, textHeight) {
-  const hasDarkPixel = ({ y, left, right }) =>
-    image.pixels
-      .subarray(y * image.width + left, y * image.width + right)
-      .some((value) => value < MAX_SPECK_LEVEL);
   return findComponents(image).filter(
     (component) =>
       component.area >= MIN_COMPONENT_AREA &&
       getSize(component) <= textHeight * MAX_COMPONENT_SIZE &&
-      component.runs.some(hasDarkPixel),
+      listLevels(image, component).some((level) => level < MAX_SPECK_LEVEL),
   );
 }
 
-/** Counts the components that lie in long lines one character thick. */
+/** Text is long, one character thick and closely set, unlike characters aligned across lines. */
+function isRunningText(line, textHeight) {
+  const inkedWidth = findClusters(line).reduce((sum, cluster) => sum + getWidth(cluster), 0);
+  return (
+    getWidth(line) > getHeight(line) * 4 &&
+    getHeight(line) < textHeight * 2 &&
+    inkedWidth > getWidth(line) * MIN_INKED_WIDTH_SHARE
+  );
+}
+
 function countAlignedParts(lines, textHeight) {
   return lines
-    .filter((line) => getWidth(line) > getHeight(line) * 4 && getHeight(line) < textHeight * 2)
+    .filter((line) => isRunningText(line, textHeight))
     .reduce((count, line) => count + line.parts.length, 0);
 }
 
@@ -58,9 +67,12 @@ function countAlignedParts(lines, textHeight) {
 export function analyzePage(photo) {
   invertDarkBands(photo);
   const { image, toSourcePoint } = deskewImage(flattenIllumination(photo));
-  eraseComponents(image, findDottedRules(findComponents(image)));
+  const emptyPage = { image, toSourcePoint, lines: [], isVertical: false };
+  const inkComponents = findComponents(image);
+  if (inkComponents.length > MAX_COMPONENT_COUNT) return emptyPage;
+  eraseComponents(image, findDottedRules(inkComponents));
   const textHeight = estimateTextHeight(image);
-  if (!textHeight) return { image, toSourcePoint, lines: [], isVertical: false };
+  if (!textHeight) return emptyPage;
 
   const rules = eraseRules(image, textHeight);
   const components = findCharacterComponents(image, textHeight).filter(

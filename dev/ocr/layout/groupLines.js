@@ -7,6 +7,8 @@ const MAX_STACKED_GAP = 0.6;
 const MAX_FRAGMENT_HEIGHT = 0.6;
 const MAX_STACKED_HEIGHT = 1.25;
 const MIN_LINE_HEIGHT = 0.35;
+// Anything narrower than the digit 1 is a remnant of a rule or of the page's edge.
+const MIN_ASPECT_RATIO = 0.24;
 
 const SLOPES = Array.from({ length: 41 }, (_, index) => (index - 20) * 0.002);
 const MIN_SLOPED_ASPECT_RATIO = 8;
@@ -89,5 +91,6 @@ export function groupLines(boxes, textHeight, areSeparated) {
   return groups
     .map(fitBand)
     .map(dropFurigana)
-    .filter((line) => getHeight(line) >= textHeight * MIN_LINE_HEIGHT);
+    .filter((line) => getHeight(line) >= textHeight * MIN_LINE_HEIGHT)
+    .filter((line) => getWidth(line) >= getHeight(line) * MIN_ASPECT_RATIO);
 }

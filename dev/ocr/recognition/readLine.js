@@ -1,27 +1,15 @@
 import { getHeight } from '../layout/boxes';
-import { findClusters, getLineTop } from '../layout/clusters';
+import { getLineTop } from '../layout/clusters';
 import { readSegment } from './readSegment';
-import { classifySymbol } from './symbols';
+import { findSymbols } from './symbols';
 
 const JAPANESE_CHARACTER = /[\u3040-\u30fa\u4e00-\u9fff]/g;
 // Below this, the other language's model gets a try.
 const MIN_TRUSTED_CONFIDENCE = 75;
 const LANGUAGE_SWITCH_MARGIN = 8;
-// In line heights: the space on both sides together that makes a colon full-width.
-const MIN_FULL_WIDTH_SPACING = 0.6;
 
 export function countJapaneseCharacters(text) {
   return text.match(JAPANESE_CHARACTER)?.length ?? 0;
-}
-
-function findSymbols(line, clusters) {
-  return clusters.map((cluster, index) => {
-    const symbol = classifySymbol(cluster, line);
-    const spaceBefore = cluster.left - (clusters[index - 1]?.right ?? cluster.left);
-    const spaceAfter = (clusters[index + 1]?.left ?? Infinity) - cluster.right;
-    const isFullWidth = spaceBefore + spaceAfter >= getHeight(line) * MIN_FULL_WIDTH_SPACING;
-    return symbol === ':' && isFullWidth ? '：' : symbol;
-  });
 }
 
 /** Reads the text between the symbols piece by piece. `symbols[i]` belongs to `clusters[i]`. */
@@ -44,9 +32,9 @@ async function readAroundSymbols(readBox, line, clusters, symbols) {
   return { text, confidence: Math.max(0, ...readings.map(({ confidence }) => confidence)) };
 }
 
-async function readJapaneseLine(readBox, line) {
-  const clusters = findClusters(line);
-  const symbols = findSymbols(line, clusters);
+async function readJapaneseLine(readBox, image, line) {
+  const clusters = findSymbols(image, line);
+  const symbols = clusters.map(({ symbol }) => symbol);
   // Cutting at : and / removes the digits' context, so it is done only when one was misread.
   const isNarrow = (symbol) => symbol === ':' || symbol === '/';
   const wideSymbols = symbols.map((symbol) => (isNarrow(symbol) ? null : symbol));
@@ -55,7 +43,7 @@ async function readJapaneseLine(readBox, line) {
   if (narrowCount >= symbols.filter(isNarrow).length) return reading;
   const cutReading = await readAroundSymbols(readBox, line, clusters, symbols);
   // The left stroke of ハ has the shape of a slash, but no digits around it.
-  return /\d[/:]\d/.test(cutReading.text) || !symbols.includes('/') ? cutReading : reading;
+  return /\d[/:]\d/.test(cutReading.text) ? cutReading : reading;
 }
 
 /** Reads one `line` of `image`, preferring `language`. Returns `{ text, confidence }`. */
@@ -66,5 +54,5 @@ export async function readLine(engine, image, line, language) {
     const other = await readSegment(engine, image, box, language === 'jpn' ? 'eng' : 'jpn');
     return other.confidence > reading.confidence + LANGUAGE_SWITCH_MARGIN ? other : reading;
   };
-  return language === 'jpn' ? readJapaneseLine(readBox, line) : readBox(line);
+  return language === 'jpn' ? readJapaneseLine(readBox, image, line) : readBox(line);
 }

@@ -8,6 +8,8 @@ const SAMPLE_LINE_COUNT = 5;
 const MIN_PAGE_CONFIDENCE = 62;
 const MIN_LINE_CONFIDENCE = 40;
 const MIN_JAPANESE_SHARE = 0.15;
+// A line of strokes and punctuation alone is a remnant of a rule or a picture.
+const HAS_CONTENT = /(?![ノへー])[\p{L}\p{N}]/u;
 
 /** Returns the page's language, or null when its longest lines are illegible. */
 async function detectLanguage(engine, page) {
@@ -42,7 +44,7 @@ export async function readPage(engine, page) {
     const { text, confidence } = page.isVertical
       ? await readColumn(engine, page.image, line)
       : await readLine(engine, page.image, line, language);
-    if (!text || confidence < MIN_LINE_CONFIDENCE) continue;
+    if (!HAS_CONTENT.test(text) || confidence < MIN_LINE_CONFIDENCE) continue;
     lines.push({ ...line, text: cleanText(text, language), isVertical: page.isVertical });
   }
   return page.isVertical ? lines.reverse() : lines;

@@ -1,6 +1,7 @@
-// Tesseract's Japanese model lacks ～, ● and ◆, and often misreads ： and /. These symbols matter
+// Tesseract's Japanese model lacks ～, □, ● and ◆, and often misreads ： and /. These symbols matter
 // in dates, times and lists, and their shapes are simple, so they are classified geometrically.
-import { isSolid } from '../image/components';
+import { isSolid, listLevels } from '../image/components';
+import { findClusters } from '../layout/clusters';
 import { getFillRatio, getHeight, getSize, getWidth } from '../layout/boxes';
 
 function getMean(values) {
@@ -57,22 +58,59 @@ function isColon(cluster, lineHeight) {
   );
 }
 
-function classifyBullet(part, lineHeight) {
+/** A blurred dense kanji is solid too, but its gray level varies. */
+function isEvenlyInked(image, part) {
+  const levels = listLevels(image, part);
+  const minLevel = Math.min(...levels);
+  return levels.filter((level) => level < minLevel + 50).length > levels.length * 0.6;
+}
+
+function isHollowSquare(part) {
+  const margin = getWidth(part) * 0.2;
+  const isOnEdge = ({ y, left, right }) =>
+    y < part.top + margin ||
+    y >= part.bottom - margin ||
+    right <= part.left + margin ||
+    left >= part.right - margin;
+  return part.runs.every(isOnEdge) && part.runs.length > getHeight(part) * 1.5;
+}
+
+function classifyBullet(image, part, lineHeight, { before, after }) {
   const minSide = Math.min(getWidth(part), getHeight(part));
-  if (minSide < lineHeight * 0.65 || getSize(part) > minSide * 1.15 || !isSolid(part)) return null;
+  if (minSide < lineHeight * 0.6 || getSize(part) > minSide * 1.15) return null;
+  // Only the space around it tells □ from 口.
+  if (isHollowSquare(part)) return before > 0.5 && after > 0.3 ? '□' : null;
+  if (!isSolid(part) || !isEvenlyInked(image, part)) return null;
   const fillRatio = getFillRatio(part);
   if (fillRatio > 0.9) return '■';
   if (fillRatio > 0.7) return '●';
   return fillRatio > 0.48 ? '◆' : null;
 }
 
-/** Returns the symbol that a cluster of `line` shows, or null for any other character. */
-export function classifySymbol(cluster, line) {
-  const lineHeight = getHeight(line);
-  if (isColon(cluster, lineHeight)) return ':';
+/** `spacing` is the space `before` and `after` the cluster, in line heights. */
+function classifyCluster(image, cluster, lineHeight, spacing) {
+  if (isColon(cluster, lineHeight)) {
+    // Specks of a faint character lie close to the rest of it.
+    if (Math.min(spacing.before, spacing.after) < 0.08) return null;
+    return Math.min(spacing.before, spacing.after) > 0.25 && spacing.before + spacing.after > 0.6
+      ? '：'
+      : ':';
+  }
   if (cluster.parts.length > 1) return null;
   const [part] = cluster.parts;
   if (isWaveDash(part, lineHeight)) return '～';
-  if (isSlash(part, lineHeight)) return '/';
-  return classifyBullet(part, lineHeight);
+  if (isSlash(part, lineHeight)) return getWidth(part) > lineHeight * 0.75 ? '／' : '/';
+  return classifyBullet(image, part, lineHeight, spacing);
+}
+
+/** Returns the clusters of `line`, each with the `symbol` that it shows or null. */
+export function findSymbols(image, line) {
+  const lineHeight = getHeight(line);
+  return findClusters(line).map((cluster, index, clusters) => {
+    const spacing = {
+      before: (cluster.left - (clusters[index - 1]?.right ?? -Infinity)) / lineHeight,
+      after: ((clusters[index + 1]?.left ?? Infinity) - cluster.right) / lineHeight,
+    };
+    return { ...cluster, symbol: classifyCluster(image, cluster, lineHeight, spacing) };
+  });
 }
