@@ -1,3 +1,4 @@
+import { getHeight, getWidth } from '../layout/boxes';
 import { cleanText } from './cleanText';
 import { countJapaneseCharacters, readLine } from './readLine';
 import { readOnce, readSegment } from './readSegment';
@@ -13,8 +14,10 @@ const HAS_CONTENT = /(?![ノへー])[\p{L}\p{N}]/u;
 
 /** Returns the page's language, or null when its longest lines are illegible. */
 async function detectLanguage(engine, page) {
+  // Pictures also yield lines, but not long and thin ones.
+  const getAspectRatio = (line) => getWidth(line) / getHeight(line);
   const sampleLines = [...page.lines]
-    .sort((a, b) => b.parts.length - a.parts.length)
+    .sort((a, b) => getAspectRatio(b) - getAspectRatio(a))
     .slice(0, SAMPLE_LINE_COUNT);
   const readings = [];
   for (const pageLine of sampleLines) {

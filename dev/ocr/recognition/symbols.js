@@ -65,7 +65,7 @@ function isEvenlyInked(image, part) {
   return levels.filter((level) => level < minLevel + 50).length > levels.length * 0.6;
 }
 
-function isHollowSquare(part) {
+function isOutline(part) {
   const margin = getWidth(part) * 0.2;
   const isOnEdge = ({ y, left, right }) =>
     y < part.top + margin ||
@@ -79,7 +79,10 @@ function classifyBullet(image, part, lineHeight, { before, after }) {
   const minSide = Math.min(getWidth(part), getHeight(part));
   if (minSide < lineHeight * 0.6 || getSize(part) > minSide * 1.15) return null;
   // Only the space around it tells □ from 口.
-  if (isHollowSquare(part)) return before > 0.5 && after > 0.3 ? '□' : null;
+  if (isOutline(part) && before > 0.5 && after > 0.3) {
+    const topRuns = part.runs.filter(({ y }) => y <= part.top + 1);
+    return topRuns.some((run) => getWidth(run) > getWidth(part) * 0.8) ? '□' : '○';
+  }
   if (!isSolid(part) || !isEvenlyInked(image, part)) return null;
   const fillRatio = getFillRatio(part);
   if (fillRatio > 0.9) return '■';
