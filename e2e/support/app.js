@@ -32,7 +32,11 @@ export async function openApp(page, { now, settings, children, events, hasSample
   return changes;
 }
 
+/** Reloads the page once the queued writes have finished. */
 export async function relaunchApp(page) {
+  await page.evaluate(() =>
+    globalThis.mottaDev.store.dispatch((_, __, { database }) => database.runExclusive(() => {})),
+  );
   await page.reload();
   await waitForApp(page);
 }

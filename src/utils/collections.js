@@ -18,3 +18,8 @@ export function compareStrings(first, second) {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** Looks up an id that came from a link, where "constructor" must not match a prototype member. */
+export function findById(recordsById, id) {
+  return Object.hasOwn(recordsById, id) ? recordsById[id] : undefined;
+}

@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import AppProviders from '../../src/AppProviders';
 import { createTestStore } from './createTestStore';
 
@@ -15,13 +15,18 @@ export function advanceTime(milliseconds = 0) {
 
 /**
  * Renders the whole app on the real store and real SQL, with fake timers. Takes the options of
- * `createTestStore`; `url` may be a function of its result.
+ * `createTestStore`; `url` may be a function of its result, and null `settings` stores none.
  */
-export async function renderApp({ url = '/', now = DEFAULT_NOW, settings, ...storeOptions } = {}) {
+export async function renderApp({
+  url = '/',
+  now = DEFAULT_NOW,
+  settings = {},
+  ...storeOptions
+} = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   const app = await createTestStore({
     ...storeOptions,
-    settings: { ...RETURNING_USER_SETTINGS, ...settings },
+    settings: settings && { ...RETURNING_USER_SETTINGS, ...settings },
   });
   AppState.addEventListener.mockClear();
 
@@ -46,6 +51,17 @@ export async function renderApp({ url = '/', now = DEFAULT_NOW, settings, ...sto
 /** Presses the control with this accessible name, and waits for what that starts. */
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+/** React Navigation gives tabs the button role on iOS. */
+export function pressTab(name) {
+  return press(name, Platform.OS === 'ios' ? 'button' : 'tab');
+}
+
+/** Presses a button of the open dialog, whose name a control behind it may share. */
+export async function pressInDialog(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await advanceTime();
 }
 

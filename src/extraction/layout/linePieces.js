@@ -115,14 +115,12 @@ export function joinLinePieces(pieces) {
     const value = findValueLine(label, nearbyLines, labels);
     if (!value || replacements.has(value)) return;
     const labelText = label.text.replace(/:?$/, ':');
-    replacements
-      .set(label, [])
-      .set(value, {
-        ...joinLines(label, value),
-        text: `${labelText} ${value.text}`,
-        top: value.top,
-        bottom: value.bottom,
-      });
+    replacements.set(label, []).set(value, {
+      ...joinLines(label, value),
+      text: `${labelText} ${value.text}`,
+      top: value.top,
+      bottom: value.bottom,
+    });
   });
   return lines.flatMap((line) => replacements.get(line) ?? line);
 }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareStrings } from '../../utils/collections';
+import { compareStrings, findById } from '../../utils/collections';
 
 /** In the order that they were added. */
 export const selectChildren = createSelector([(state) => state.children], (childrenById) =>
@@ -9,4 +9,4 @@ export const selectChildren = createSelector([(state) => state.children], (child
   ),
 );
 
-export const selectChild = (state, childId) => state.children[childId];
+export const selectChild = (state, childId) => findById(state.children, childId);

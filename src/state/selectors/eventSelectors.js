@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getEventChild } from '../../domain/children';
-import { compareStrings, groupBy } from '../../utils/collections';
+import { compareStrings, findById, groupBy } from '../../utils/collections';
 import { selectChildren } from './childSelectors';
 
 const NO_EVENTS = [];
@@ -12,7 +12,7 @@ const compareEvents = (first, second) =>
   compareStrings(first.title, second.title) ||
   compareStrings(first.id, second.id);
 
-export const selectEvent = (state, eventId) => state.events[eventId];
+export const selectEvent = (state, eventId) => findById(state.events, eventId);
 
 /** All events, in chronological order. */
 export const selectEvents = createSelector([(state) => state.events], (eventsById) =>
