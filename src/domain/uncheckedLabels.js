@@ -1,0 +1,3 @@
+export function getUncheckedLabels(supplies) {
+  return supplies.filter((supply) => !supply.checked).map((supply) => supply.label);
+}
