@@ -10,14 +10,11 @@ import { addMentionsToSections, groupIntoSections } from './events/sections';
 import { assertInputSize } from './inputLimits';
 import { joinParagraphs } from './layout/paragraphs';
 import { readRows } from './layout/readRows';
-import {
-  markHeadings,
-  markLabelValues,
-  markMonthHeadings,
-  markNumberedFields,
-} from './statements/markStructure';
+import { markHeadings, markMonthHeadings } from './statements/headings';
+import { dateFurtherEvents, dateWeekdayRows } from './statements/impliedDates';
+import { markLabelValues, markNumberedFields } from './statements/labelValues';
 import { readStatements } from './statements/readStatements';
-import { dropPageNumbers, filterBareDays, inferMissedDays } from './statements/scheduleRuns';
+import { dropPageNumbers, filterBareDays } from './statements/scheduleRuns';
 import { containsJapanese } from './text/patterns';
 
 // Each refiner annotates the statements in place, and relies on the ones before it.
@@ -27,7 +24,8 @@ const STATEMENT_REFINERS = [
   markLabelValues,
   dropPageNumbers,
   filterBareDays,
-  inferMissedDays,
+  dateWeekdayRows,
+  dateFurtherEvents,
   markHeadings,
   groupIntoSections,
 ];

@@ -1,8 +1,7 @@
 import { BOILERPLATE, DEADLINE_WORD, EVENT_NAME, MASTHEAD_WORD } from '../vocabulary';
+import { inferDateOrder } from './dateOrder';
 import { resolveFullDate } from './resolveDate';
 
-const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'JP', 'CN', 'KR', 'TW'];
-const MAX_MONTH = 12;
 const HEADER_STATEMENT_COUNT = 10;
 const FOOTER_STATEMENT_COUNT = 4;
 // A newsletter may be handed out a few days before the date that it bears.
@@ -10,24 +9,6 @@ const MAX_ISSUE_LEAD_DAY_COUNT = 4;
 const ONLY_TIME = /^(?:[\s\d():,.-]|at|[ap]m)*$/i;
 const EVENT_NAME_LENGTH = 12;
 const MAX_ISSUE_AGE_DAY_COUNT = 60;
-
-/** Returns a positive weight if `token` shows that the day comes first, a negative one if not. */
-function weighDateOrder(token) {
-  if (token.month === null) return 0;
-  if (!token.isOrderAmbiguous)
-    return token.isDayFirst === undefined ? 0 : token.isDayFirst ? 1 : -1;
-  if (token.month > MAX_MONTH) return 10;
-  return token.day > MAX_MONTH ? -10 : 0;
-}
-
-function inferDateOrder(statements, region) {
-  const weight = statements
-    .flatMap(({ dateGroups }) => dateGroups.flatMap(({ tokens }) => tokens))
-    .reduce((total, token) => total + weighDateOrder(token), 0);
-  if (weight !== 0) return { isDayFirst: weight > 0, isOrderKnown: true };
-  const isDayFirst = Boolean(region) && !MONTH_FIRST_REGIONS.includes(region.toUpperCase());
-  return { isDayFirst, isOrderKnown: false };
-}
 
 /** Returns how many days after the scan the line's date may be if it is the issue date, or null. */
 function getMaxIssueLead(statement, statementCount) {
@@ -65,7 +46,11 @@ function readIssueDate(statement, statementCount, context) {
 
 /** Returns the page's DateContext, and in `issueStatements` the lines that print its issue date. */
 export function createDateContext(statements, { referenceDate, region, isJapanese }) {
-  const context = { baseDate: referenceDate, isJapanese, ...inferDateOrder(statements, region) };
+  const context = {
+    baseDate: referenceDate,
+    isJapanese,
+    ...(isJapanese ? {} : inferDateOrder(statements, referenceDate, region)),
+  };
   const issues = statements
     .map((statement) => ({ statement, date: readIssueDate(statement, statements.length, context) }))
     .filter(({ date }) => date);

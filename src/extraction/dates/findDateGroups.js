@@ -28,7 +28,9 @@ function parseTokens(text) {
   const wordTokens = containsJapanese(text)
     ? [...parseJapaneseDates(text), ...parseJapaneseDays(text)]
     : parseEnglishDates(text);
-  return [...wordTokens, ...parseNumericDates(text), ...parseBareDays(text)];
+  const tokens = [...wordTokens, ...parseNumericDates(text)];
+  const isUnclaimed = ({ isBare, end }) => !isBare || tokens.every(({ start }) => start >= end);
+  return [...tokens, ...parseBareDays(text).filter(isUnclaimed)];
 }
 
 /** Of overlapping tokens keeps the one that starts first, then the longest. */
@@ -83,7 +85,8 @@ function groupTokens(tokens, text) {
   for (const token of tokens) {
     const group = groups.at(-1);
     const gap = group ? text.slice(group.end, token.start) : '';
-    const isRangeEnd = RANGE_GAP.test(gap);
+    const isRangeEnd =
+      RANGE_GAP.test(gap) || (gap === ' and ' && /between $/i.test(text.slice(0, group.start)));
     if (isRangeEnd || LIST_GAP.test(gap)) {
       group.tokens.push({ ...token, isRangeEnd });
       group.end = token.end;

@@ -51,7 +51,11 @@ function inferYear(token, baseDate) {
   return alternative && matchesWeekday(alternative, token) ? alternative : date;
 }
 
-function resolveMonthAndDay(token, { baseDate }) {
+export function swapMonthAndDay(token) {
+  return { ...token, month: token.day, day: token.month };
+}
+
+export function resolveMonthAndDay(token, { baseDate }) {
   const year = token.year ?? (token.eraYear && inferEraYear(token.eraYear, baseDate));
   const date = year ? createDate(year, token.month, token.day) : inferYear(token, baseDate);
   return createResult(date, token);
@@ -59,11 +63,10 @@ function resolveMonthAndDay(token, { baseDate }) {
 
 function resolveEitherOrder(token, context) {
   const monthFirst = resolveMonthAndDay(token, context);
-  const dayFirst = resolveMonthAndDay({ ...token, month: token.day, day: token.month }, context);
+  const dayFirst = resolveMonthAndDay(swapMonthAndDay(token), context);
   const [preferred, other] = context.isDayFirst ? [dayFirst, monthFirst] : [monthFirst, dayFirst];
   if (!preferred || !other || token.month === token.day) return preferred ?? other;
   if (context.isOrderKnown) return preferred;
-  if (preferred.warning !== other.warning) return preferred.warning ? other : preferred;
   return { ...preferred, warning: preferred.warning ?? 'ambiguousDateOrder' };
 }
 
@@ -100,12 +103,17 @@ export function listLikelyMonths(token, { issueDate }) {
   return offsets.map((offset) => addMonths(issueDate, offset));
 }
 
-export function resolveRelativeDate(token, { issueDate }) {
+export function resolveRelativeDate(token, context) {
+  const issueDate =
+    (token.weekStart && resolveFullDate(token.weekStart, context)?.date) || context.issueDate;
   const getDaysFromMonday = (weekday) => (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
   let dayCount = token.dayOffset;
   if (dayCount === undefined) {
     const difference = getDaysFromMonday(token.weekday) - getDaysFromMonday(issueDate.weekday);
-    dayCount = difference + DAYS_PER_WEEK * (token.weekOffset ?? (difference > 0 ? 0 : 1));
+    dayCount =
+      difference +
+      DAYS_PER_WEEK *
+        (token.weekOffset ?? Number(token.weekStart ? difference < 0 : difference <= 0));
   }
   return createResult(addDays(issueDate, dayCount), token);
 }

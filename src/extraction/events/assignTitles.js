@@ -38,13 +38,20 @@ function isNoteUnderHeading(mention, rowTitle) {
   );
 }
 
+function maskDates({ text, dateGroups }) {
+  return dateGroups.reduceRight(
+    (result, { start, end }) => `${result.slice(0, start)}\uE001${result.slice(end)}`,
+    text,
+  );
+}
+
 function chooseSentenceTitle(mention) {
   const { statement } = mention;
   const { section } = statement;
   const isDeadline = mention.role === 'deadline';
   const name =
     readSentenceTitle(mention.text, isDeadline) ??
-    (statement.dateGroups.length > 1 ? readSentenceTitle(statement.text, isDeadline) : null);
+    (statement.dateGroups.length > 1 ? readSentenceTitle(maskDates(statement), isDeadline) : null);
   if (!name) return findContextTitle(mention);
   if (!isDeadline && section.isEventName) {
     const isNamedByHeading = containsKey(createTitleKey(section.title), createTitleKey(name.text));

@@ -3,6 +3,7 @@ import { findTimes, selectStartTime, TIME_RANK } from '../times/findTimes';
 import { NOTIFICATION_WORD, RAIN_WORD } from '../vocabulary';
 import { findOwner } from './findOwner';
 
+const MAX_TIME_DISTANCE = 2;
 const TIME_PREPOSITION = /から|より|出発|登[校園]|\b(?:at|from|by)\b/;
 
 function readTime({ label, text, isSentence, isHeading }) {
@@ -12,6 +13,13 @@ function readTime({ label, text, isSentence, isHeading }) {
   if (!time || label) return time;
   if (NOTIFICATION_WORD.test(text) || RAIN_WORD.test(text)) return null;
   return isSentence && time.rank === TIME_RANK.plain && !TIME_PREPOSITION.test(text) ? null : time;
+}
+
+/** A line with only a plain time, such as opening hours, counts only next to its event. */
+function isStrayTime(time, { label, isSentence, index, text, section }, { statement }) {
+  if (label || isSentence || time.rank !== TIME_RANK.plain) return false;
+  if (statement.label?.role === 'date') return statement.section !== section;
+  return Math.abs(index - statement.index) > MAX_TIME_DISTANCE || /^\D{8,}:/.test(text);
 }
 
 /** The time beside the date stands, unless it is a reception time or a meeting time is given. */
@@ -37,12 +45,14 @@ function listSessions(owner) {
 export function attachDetails(mentions, statements) {
   const titledEvents = mentions.filter(({ title, role }) => title && role === 'event');
   const ownersByLabel = new Map();
-  for (const statement of statements.filter(({ dateGroups }) => dateGroups.length === 0)) {
+  for (const statement of statements.filter(
+    ({ dateGroups, section, label }) => dateGroups.length === 0 && (label || !section.isReplySlip),
+  )) {
     const supplies = readSupplies(statement.text, statement);
     const time = readTime(statement);
     if (supplies.length === 0 && !time) continue;
     const owner = ownersByLabel.get(statement.label) ?? findOwner(statement, titledEvents);
-    if (!owner) continue;
+    if (!owner || (supplies.length === 0 && isStrayTime(time, statement, owner))) continue;
     if (statement.label) ownersByLabel.set(statement.label, owner);
     for (const mention of listSessions(owner)) {
       mention.supplies.push(...supplies);

@@ -1,4 +1,3 @@
-import { isSentence } from '../text/sentences';
 import { readRowTitle } from '../titles/rowTitle';
 import { readSentenceTitle } from '../titles/sentenceTitle';
 import { BOILERPLATE, EVENT_NAME, GENERIC_HEADING } from '../vocabulary';
@@ -51,6 +50,7 @@ function findNoticeTitle(section) {
 export function findContextTitle(mention) {
   const { statement } = mention;
   const { section } = statement;
+  if (section.heading?.isTaken && !statement.isSentence && !statement.label) return null;
   if (section.isEventName || section.isNotice) {
     return createTitle(
       section.title,
@@ -75,8 +75,8 @@ export function takeTitleFromNextLine(mention) {
   const hasEventAbove = previous?.isHeading && !previous.isTaken && section.isEventName;
   if (!next || hasEventAbove || next.label || next.monthHeading || next.dateGroups.length > 0)
     return null;
-  const text = !isSentence(next.text) && !BOILERPLATE.test(next.text) && readRowTitle(next.text);
-  const continuesList = previous?.isTaken || !section.title;
+  const text = !next.isSentence && !BOILERPLATE.test(next.text) && readRowTitle(next.text);
+  const continuesList = previous?.isTaken || section.heading?.isTaken || !section.title;
   if (!text || GENERIC_HEADING.test(text) || !(continuesList || EVENT_NAME.test(text))) return null;
   next.isTaken = true;
   if (next.isHeading) next.section.mentions.unshift(mention);

@@ -4,12 +4,13 @@ import {
   createTitleKey,
   haveSameEnding,
 } from '../titles/compareTitles';
+import { CLOSURE } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
 const MAX_REQUEST_DISTANCE = 2;
 const SAME_DAY_WORD = /当日|on the day/i;
 
-const isEvent = ({ role }) => role === 'event';
+const isEvent = ({ role, title }) => role === 'event' && !CLOSURE.test(title?.text);
 const hasDateLabel = ({ statement }) => statement.label?.role === 'date';
 
 function findClosestInLength(events, key) {
@@ -73,7 +74,9 @@ function findPrecedingMention({ section, index, paragraph, marker, label, isSent
 
 function findFollowingMention({ section, index, label, paragraph }) {
   const event = section.mentions.find(
-    (mention) => mention.statement.index > index && isEvent(mention),
+    (mention) =>
+      mention.statement.index > index &&
+      (isEvent(mention) || mention.statement.paragraph === paragraph),
   );
   if (!event) return null;
   const isSectionTopic =
@@ -87,7 +90,7 @@ function findFollowingMention({ section, index, label, paragraph }) {
 function findNoticeEvent({ index }, events) {
   if (events.every(({ titleKey }) => areKeysSimilar(titleKey, events[0].titleKey)))
     return events[0];
-  const last = events.findLast(({ statement }) => statement.index < index);
+  const last = events.findLast((event) => event.statement.index < index && isEvent(event));
   const labelled = events.findLast((event) => event.statement.index < index && hasDateLabel(event));
   return labelled ?? (last?.statement.section.mentionCounts.event === 1 ? last : null);
 }

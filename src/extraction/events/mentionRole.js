@@ -10,12 +10,15 @@ const pattern = compilePattern('i');
 const PAST_TENSE = pattern`${ja.PAST_MARKERS}|(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}|\b${ENGLISH_PAST_MARKERS}\b`;
 const NON_PAST = /ます|です|ください|\b(?:will|is|are|please|must|should|due)\b/i;
 const PAST_CLAUSE = pattern`^[^、]*(?:、[^、]*)?(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}$`;
+const ENGLISH_PAST_CLAUSE = pattern`^(?!.*\b(?:is|are|be|been|will)\b).*\b(?:[a-z]+ed|${ENGLISH_PAST_MARKERS})\b.* on $`;
 const PAST_MODIFIER = pattern`^${ja.PAST_MODIFIERS}|^ last year`;
 const BIRTH_OR_REVISION =
   /生年月日|例\)|\b(?:born|birth|rev\.?|revised|updated|as of)\b[^.]{0,20}$/i;
-const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に(?!.{0,6}(?:登[校園]|集合|来て|お越し))|$|\)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
+const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に(?!.{0,6}(?:登[校園]|集合|来て|お越し))|$|\)|で[すお]|と(?:な|し)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
 const DEADLINE_BEFORE =
   /\b(?:by|before|due(?: back| in)?(?: on)?|no later than|(?:orders|entries|bookings|applications|nominations|registrations?|sales|store) (?:will )?closes?(?: on)?)(?: \S+ on)?:? $/i;
+// A month's table may start a few days before its issue date; older rows are a record.
+const MAX_STALE_ROW_DAY_COUNT = 10;
 const MAX_PAST_DAY_COUNT = 366;
 
 /** Whether the date belongs to a report of something done, a birth date or the like. */
@@ -27,9 +30,17 @@ export function isReport({ date, isYearPrinted }, { before, after, statement }, 
     ({ tokens }) => tokens[0].month === null && tokens[0].day !== null,
   );
   if (dayOffset > 0 && !isRolledForward)
-    return isMonthless && (PAST_MODIFIER.test(after) || PAST_CLAUSE.test(after));
+    return (
+      isMonthless &&
+      (PAST_MODIFIER.test(after) || PAST_CLAUSE.test(after) || ENGLISH_PAST_CLAUSE.test(before))
+    );
   if (PAST_MODIFIER.test(after)) return true;
-  if (!statement.isSentence) return /\blast (?:week|year)/i.test(before + after);
+  if (!statement.isSentence)
+    return (
+      (context.isIssueDatePrinted && dayOffset < -MAX_STALE_ROW_DAY_COUNT) ||
+      /報告/.test(statement.section.heading?.text) ||
+      /\blast (?:week|year)/i.test(before + after)
+    );
   return (
     PAST_TENSE.test(before + after) ||
     (dayOffset < 0 &&

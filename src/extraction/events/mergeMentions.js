@@ -1,7 +1,7 @@
 import { foldText } from '../../utils/text';
 import { removeParentheses } from '../text/brackets';
 import { areKeysSimilar, createTitleKey } from '../titles/compareTitles';
-import { BIRTHDAY_HEADING, EVENT_NAME } from '../vocabulary';
+import { BIRTHDAY_HEADING, EVENT_NAME, OVERNIGHT_EVENT } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
 const RAIN_DATE_SUFFIXES = { ja: '(予備日)', en: ' (rain date)' };
@@ -37,6 +37,12 @@ function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, 
   // An untitled row of a table or a list is an empty day.
   const isEmptyRow = !statement.isSentence && !statement.label && !time && mentionCount > 2;
   return role !== 'rainDate' && !statement.isTableRow && !isEmptyRow;
+}
+
+/** The consecutive days of an overnight trip are one event. */
+function listEventDates({ dates, title, text }) {
+  const isConsecutive = dates.at(-1).date.epochDay - dates[0].date.epochDay === dates.length - 1;
+  return isConsecutive && OVERNIGHT_EVENT.test(text + title?.text) ? [dates[0]] : dates;
 }
 
 function isSameEvent(event, mention) {
@@ -88,7 +94,7 @@ export function mergeMentions(mentions, language) {
   const eventsByDay = new Map();
   for (const mention of mentions.filter((item) => isWorthKeeping(item, mentions.length))) {
     const { role, title, titleKey, time, statement } = mention;
-    for (const resolved of mention.dates) {
+    for (const resolved of listEventDates(mention)) {
       const events = eventsByDay.get(resolved.date.epochDay) ?? [];
       eventsByDay.set(resolved.date.epochDay, events);
       const event =
@@ -111,7 +117,11 @@ export function mergeMentions(mentions, language) {
   }
   return [...eventsByDay.values()].flat().map((event) => ({
     ...event,
-    title: event.title?.text ?? (event.isTableRow ? SUPPLIES_TITLES[language] : null),
+    title:
+      event.title?.text ??
+      (event.isTableRow
+        ? SUPPLIES_TITLES[language]
+        : (event.role === 'deadline' && event.supplies[0]) || null),
     supplies: removeDuplicateSupplies(event.supplies),
   }));
 }

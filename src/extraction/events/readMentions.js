@@ -6,7 +6,8 @@ import { getMentionRole, isReport } from './mentionRole';
 
 const DATE_MASK = '\uE001';
 
-const CLAUSE_BOUNDARY = /[、;]|,? (?:and|but|while|followed by|with) |, (?=[a-z])/g;
+const CLAUSE_BOUNDARY =
+  /[、;]|,? (?:and(?! [A-Z])|but|while|followed by|with(?! [A-Z])) |, (?=[a-z])/g;
 
 /**
  * One appearance of a date, or of a list of dates, on the page.

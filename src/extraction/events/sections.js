@@ -1,6 +1,8 @@
 import { readHeadingTitle } from '../titles/cleanTitle';
 import { EVENT_NAME, NOTICE_SUFFIX, REPLY_SLIP_MARKER } from '../vocabulary';
 
+const MAX_SLIP_MARKER_LENGTH = 60;
+
 function createSection(heading, previous, isReplySlip) {
   const title = heading ? readHeadingTitle(heading.text) : null;
   const isNotice =
@@ -20,18 +22,22 @@ function createSection(heading, previous, isReplySlip) {
 
 /** Divides the page at its headings, and sets `section` on each statement. */
 export function groupIntoSections(statements) {
-  const sections = [createSection(null, null, false)];
+  let section = createSection(null, null, false);
   for (const statement of statements) {
-    const current = sections.at(-1);
-    const startsReplySlip = statement.text.length < 60 && REPLY_SLIP_MARKER.test(statement.text);
-    if (startsReplySlip) sections.push(createSection(null, current, true));
-    else if (
-      statement.isHeading ||
-      (statement.label?.role === 'title' && statement.text && statement.dateGroups.length === 0)
-    ) {
-      sections.push(createSection(statement, current, current.isReplySlip));
-    }
-    statement.section = sections.at(-1);
+    const { text, label, dateGroups, isHeading, previous } = statement;
+    const isTitleField = label?.role === 'title' && text !== '' && dateGroups.length === 0;
+    if (text.length < MAX_SLIP_MARKER_LENGTH && REPLY_SLIP_MARKER.test(text))
+      section = createSection(null, section, true);
+    else if (isHeading || isTitleField)
+      section = createSection(statement, section, section.isReplySlip);
+    // "Date: …" directly above "Event: …" belongs to that event.
+    if (
+      isTitleField &&
+      previous?.label?.role === 'date' &&
+      previous.previous !== previous.section.heading
+    )
+      previous.section = section;
+    statement.section = section;
   }
 }
 

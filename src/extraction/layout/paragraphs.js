@@ -1,8 +1,9 @@
 import { isKnownSupply } from '../supplies/splitSupplyList';
 import { hasUnclosedBracket } from '../text/brackets';
 import { parseLabel, splitMarker } from '../text/labels';
+import { normalizeText } from '../text/normalizeText';
 import { compilePattern, containsJapanese, measureTextWidth } from '../text/patterns';
-import { isSentence } from '../text/sentences';
+import { countWords, isSentence } from '../text/sentences';
 import { FUNCTION_WORDS, MONTHS, WEEKDAYS } from '../vocabulary/en/grammar';
 import { getHeight, getWidth, overlapsHorizontally } from './geometry';
 
@@ -13,17 +14,20 @@ const OPEN_END = pattern`(?:[、,~&]|\d[月年]|\b(?:${FUNCTION_WORDS}|${WEEKDAY
 const DEPENDENT_START =
   /^(?:[、。ーっゃゅょァィゥェォッャュョん)」を]|\([日月火水木金土]\)|[日月][(\d]|まで|[にはがので][、一-鿿])/;
 const PROSE_WORD = pattern`[、。,]|[^ぁ-ゖ][をがは]|\b${FUNCTION_WORDS}\b.*\b${FUNCTION_WORDS}\b`;
+const SENTENCE_START =
+  /^(?:Please|We|The|This|Students|Children|Bring|Wear|If|All|Our|Your?) [a-z]/;
 const SALUTATION =
   /^(?:dear|hello|hi|kia ora|good \w+|yours|sincerely|(?:\w+ )?(?:regards|wishes|thanks))\b[^.!,]{0,40},$/i;
 const MIN_FULL_LINE_WIDTH = 28;
 const MIN_FULL_LINE_SHARE = 0.8;
 const NEIGHBOR_LINE_COUNT = 3;
 const MAX_LINE_GAP_RATIO = 1.2;
+const MAX_DATE_LENGTH = 12;
 const MAX_HEIGHT_RATIO = 1.25;
 
 /** Joins a wrapped line to its continuation, with a space only where the language has one. */
 export function concatenateLines(text, nextText) {
-  const needsSpace = !containsJapanese(text.slice(-2) + nextText.slice(0, 2)) && !/\w-$/.test(text);
+  const needsSpace = !containsJapanese(text.slice(-3) + nextText.slice(0, 3)) && !/\w-$/.test(text);
   return text + (needsSpace ? ' ' : '') + nextText;
 }
 
@@ -72,11 +76,25 @@ function endsListItem(text, nextText) {
   return !/[、,・/]/.test(nextText) && !nextText.startsWith('(') && isKnownSupply(text);
 }
 
+/** Whether a list breaks inside a known word: "水筒、お弁" above "当". */
+function splitsSupplyName(text, nextText) {
+  const lastItem = /[、/・]([^、/・]{1,12})$/.exec(text)?.[1];
+  if (!lastItem || isKnownSupply(lastItem)) return false;
+  const [nextItem] = nextText.split(/[、/・]/);
+  return isKnownSupply(lastItem + nextItem) && (!isKnownSupply(nextItem) || nextItem.length === 1);
+}
+
 function isWrapped(rows, index, paragraph) {
   const [line, nextLine] = [rows[index], rows[index + 1]];
   const [text, nextText] = [line.text, nextLine.text];
   if (line.isTableRow || nextLine.isTableRow || !isDirectlyBelow(line, nextLine)) return false;
-  if (SALUTATION.test(text)) return false;
+  if (SALUTATION.test(text) || (text.length < 30 && parseLabel(text)?.value === '')) return false;
+  if (
+    /[^\d\s] ?\d{1,2} ?月$/.test(text) &&
+    /[はに、。]/.test(text) &&
+    /^\d{1,2} ?日/.test(nextText)
+  )
+    return true;
   if (hasUnclosedBracket(text) && /^[^(]*[)」]/.test(nextText)) return true;
   if (
     SENTENCE_END.test(text) ||
@@ -90,17 +108,16 @@ function isWrapped(rows, index, paragraph) {
     return /[~–-]$/.test(text) && line.dateCell?.isAlone;
   if (OPEN_END.test(text) && /[、,]$|.{12}/.test(text) && !/\d(?:時|分|:\d\d)~$/.test(text))
     return true;
+  if (splitsSupplyName(text, nextText)) return true;
+  if (SENTENCE_START.test(nextText)) return false;
+  const isRunningText =
+    paragraph.lines[0].dateCell ||
+    isSentence(paragraph.text) ||
+    (countWords(text) > 3 && !isKnownSupply(text));
+  if (isRunningText && /^[a-z]+(?![\w.]*@|\.\w)\b/.test(nextText)) return true;
   if (!isFullLine(rows, index)) return false;
   if (/^[a-z]/.test(nextText)) return PROSE_WORD.test(paragraph.text) || !isKnownSupply(text);
   const { body } = splitMarker(paragraph.text);
-  if (
-    !isSentence(text) &&
-    /[、/・].*[、/・]/.test(text) &&
-    !isKnownSupply(text) &&
-    isKnownSupply(text.slice(-6) + nextText.split(/[、/・]/)[0]) &&
-    !isKnownSupply(nextText)
-  )
-    return true;
   if (parseLabel(body)?.role === 'supplies')
     return !nextLine.dateCell && !endsListItem(text, nextText) && !isSentence(nextText);
   if (nextLine.dateCell || paragraph.lines[0].dateCell || parseLabel(body))
@@ -111,13 +128,21 @@ function isWrapped(rows, index, paragraph) {
   );
 }
 
+/** A date that breaks across the two lines is normalized once it is whole. */
+function appendLine(text, nextText) {
+  const dateStart = text.slice(-MAX_DATE_LENGTH).search(/\d[\d 月日(]*$/);
+  if (dateStart < 0) return concatenateLines(text, nextText);
+  const index = Math.max(0, text.length - MAX_DATE_LENGTH) + dateStart;
+  return text.slice(0, index) + normalizeText(concatenateLines(text.slice(index), nextText));
+}
+
 /** Joins wrapped rows into paragraphs: `{ text, lines, lineEnds }`, with each line's end index. */
 export function joinParagraphs(rows) {
   const paragraphs = [];
   rows.forEach((row, index) => {
     const paragraph = paragraphs.at(-1);
     if (paragraph && isWrapped(rows, index - 1, paragraph)) {
-      paragraph.text = concatenateLines(paragraph.text, row.text);
+      paragraph.text = appendLine(paragraph.text, row.text);
       paragraph.lines.push(row);
       paragraph.lineEnds.push(paragraph.text.length);
     } else {

@@ -4,6 +4,7 @@ import { markDateCells } from './dateCells';
 import { deskewLines } from './deskew';
 import { removeFurigana } from './furigana';
 import { getHeight, getMedian } from './geometry';
+import { correctKeystone } from './keystone';
 import { joinLinePieces } from './linePieces';
 import { sortInReadingOrder } from './readingOrder';
 import { extractRowTables } from './rowTable';
@@ -30,7 +31,7 @@ function createLine({ text, frame, cornerPoints }) {
 }
 
 function arrangeLines(deskewedLines) {
-  const lines = markDateCells(removeFurigana(deskewedLines));
+  const lines = markDateCells(correctKeystone(removeFurigana(deskewedLines)));
   const lineHeight = getMedian(lines.map(getHeight));
   const calendars = extractColumnCalendars(lines);
   const rowTables = extractRowTables(calendars.remainingLines);

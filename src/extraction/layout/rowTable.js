@@ -93,11 +93,8 @@ function listRowAnchors({ anchors }, columns) {
 function readTable(dateColumn, lines, otherAnchors) {
   const lineHeight = getMedian(dateColumn.anchors.map(getHeight));
   const headerLines = findHeaderLines(dateColumn, lines, lineHeight);
-  if (
-    dateColumn.anchors.length === 1 &&
-    !headerLines.some(({ text }) => getHeaderRole(text) === 'title')
-  )
-    return null;
+  const hasDateHeader = headerLines.some((line) => overlapsHorizontally(line, dateColumn));
+  if (dateColumn.anchors.length === 1 && !hasDateHeader) return null;
   const anchorSet = new Set(dateColumn.anchors);
   const bodyLines = findBodyLines(dateColumn, lines, headerLines, lineHeight).filter(
     (line) => !anchorSet.has(line),

@@ -70,7 +70,9 @@ export function createTableRow(cells) {
     .trim();
   const sourceCells = keptCells.filter(({ role }) => role === 'date' || role === 'title');
   return {
-    text,
+    text: text
+      .replace(/^(\S*\d日) ([日月火水木金土])(?=\s|$)/, '$1($2)')
+      .replace(/^(\d+月) (?=\d+日)/, '$1'),
     printedText: filledCells
       .flatMap(({ lines }) => lines.map((line) => line.printedText))
       .filter(Boolean)

@@ -45,12 +45,21 @@ function splitAtLabels(text) {
   return [0, ...starts].map((start, index) => text.slice(start, starts[index]).trim());
 }
 
+/** "5月20日の持ち物:水筒" is a date and then its label. */
+function splitDatedLabel(text) {
+  const subject = /\d/.test(text) && readLabel(splitMarker(text).body)?.subject;
+  if (!subject || findDateGroups(subject).length === 0) return [text];
+  const end = text.indexOf(subject) + subject.length;
+  const labelText = text.slice(end).replace(/^[のにで\s]+/, '');
+  return parseLabel(labelText) ? [text.slice(0, end), labelText] : [text];
+}
+
 function splitParagraph(text) {
-  const chunks =
-    text.length > MAX_STATEMENT_LENGTH
-      ? splitOutsideBrackets(text, SENTENCE_BOUNDARY).flatMap((part) => part.match(STATEMENT_CHUNK))
-      : splitOutsideBrackets(text, SENTENCE_BOUNDARY);
-  return chunks.flatMap(splitAtLabels).filter(Boolean);
+  return splitOutsideBrackets(text, SENTENCE_BOUNDARY)
+    .flatMap((part) => (part.length > MAX_STATEMENT_LENGTH ? part.match(STATEMENT_CHUNK) : part))
+    .flatMap(splitAtLabels)
+    .flatMap(splitDatedLabel)
+    .filter(Boolean);
 }
 
 function readLabel(body) {

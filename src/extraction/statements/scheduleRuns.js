@@ -1,10 +1,7 @@
 import { isBareGroup } from '../dates/findDateGroups';
-import { parseWeekday } from '../dates/names';
 
 const MIN_RUN_LENGTH = 2;
 const MAX_SKIPPED_STATEMENT_COUNT = 4;
-const DAYS_PER_WEEK = 7;
-const WEEKDAY_ROW = /^\(?([日月火水木金土])\)?(?=\s|$)/;
 
 const PAGE_NUMBER = /(?:^|\d{3}\s|裏面.{0,12}|ページ|page )[(\s-]*([1-4]) ?\/ ?([1-4])[)\s-]*$/i;
 
@@ -61,29 +58,5 @@ export function dropPageNumbers(statements) {
   for (const statement of statements) {
     const match = !statement.label && PAGE_NUMBER.exec(statement.text);
     if (match && match[1] <= match[2]) statement.dateGroups = [];
-  }
-}
-
-/** Gives a row that shows only a weekday the day that follows from the row above. */
-export function inferMissedDays(statements) {
-  let previousToken = null;
-  for (const statement of statements.filter(({ startsParagraph }) => startsParagraph)) {
-    const match =
-      previousToken && statement.dateGroups.length === 0 && WEEKDAY_ROW.exec(statement.text);
-    if (match) {
-      const weekday = parseWeekday(match[1]);
-      const day =
-        previousToken.day +
-        ((weekday - previousToken.weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK) +
-        1;
-      const span = { start: 0, end: match[0].length };
-      statement.dateGroups.push({
-        ...span,
-        tokens: [{ ...span, year: null, month: null, day, weekday }],
-      });
-    }
-    const token = getFirstToken(statement);
-    previousToken =
-      token?.start === 0 && token.weekday !== null && token.day !== null ? token : null;
   }
 }

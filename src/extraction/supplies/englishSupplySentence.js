@@ -6,6 +6,7 @@ import { isKnownSupply, splitSupplyList } from './splitSupplyList';
 const pattern = compilePattern('i');
 
 const REQUEST = compilePattern('gi')`\b${BRING_VERBS}:? (?!to )`;
+const REQUIREMENT = /^(?!.*\bno )(.+?) (?:is|are|will be) (?:required|needed|essential)\b/i;
 const NEGATION = pattern`\b${NEGATIONS} (?:\w+ ){0,3}$`;
 const TERMINATOR = pattern`,? ${LIST_TERMINATORS}\b| [-–] |[\t\uE001]|,? (?:and )?${BRING_VERBS} |,? (?:is|are|will) `;
 const NON_SUPPLY =
@@ -13,9 +14,12 @@ const NON_SUPPLY =
 
 /** Reads the things that a sentence asks for. In `text`, U+E001 stands for each date. */
 export function readEnglishSupplies(text) {
+  const required = REQUIREMENT.exec(text);
+  const requiredItems = required ? splitSupplyList(required[1]) : [];
+  if (requiredItems.some(isKnownSupply)) return requiredItems;
   return findMatches(REQUEST, text).flatMap((match) => {
     const before = text.slice(0, match.index);
-    if (NEGATION.test(before + match[0].replace(/^(?!will).*/, '').replace(/ .*/, ' '))) return [];
+    if (NEGATION.test(before) || /\b(?:we|I|no) $/i.test(before)) return [];
     const rest = text.slice(getMatchEnd(match));
     const listText = rest.slice(0, TERMINATOR.exec(maskBrackets(rest))?.index);
     const items = splitSupplyList(listText).filter(

@@ -1,3 +1,4 @@
+import { maskTimes } from '../times/findTimes';
 import { containsJapanese, findMatches } from '../text/patterns';
 import { EVENT_NAME } from '../vocabulary';
 import { readEnglishSupplies } from './englishSupplySentence';
@@ -5,11 +6,13 @@ import { readJapaneseSupplies } from './japaneseSupplySentence';
 import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
 
 const REQUEST_HINT =
-  /[持用準忘必使]|も[たっち]|bring|pack|send|need|require|BYO|come|ha[sv]|provide|forget|remember/i;
+  /[持用準忘必使配]|も[たっち]|bring|pack|send|need|require|BYO|come|ha[sv]|provide|forget|remember/i;
+const LIST_ENDING = /(?:を?ご?持参|です|[にと]なります)$/;
 const PARENTHESIZED = /\(([^()]+)\)/g;
 
-function readRequest(text, nextText = '') {
-  if (!REQUEST_HINT.test(text)) return [];
+function readRequest(sentence, nextText = '') {
+  if (!REQUEST_HINT.test(sentence)) return [];
+  const text = maskTimes(sentence);
   const read = containsJapanese(text) ? readJapaneseSupplies : readEnglishSupplies;
   const outerItems = read(text.replace(/\([^()]*(?:持参|\bBYO|\bbring)[^()]*\)/gi, ''), nextText);
   return outerItems.length > 0
@@ -36,10 +39,10 @@ export function readSupplies(text, statement) {
   const { label, isSentence, marker, dateGroups, isTableRow } = statement;
   if (label?.role === 'supplies') {
     const requestedItems = isSentence ? readRequest(text) : [];
-    const listText = isTableRow ? text.split('\t')[0] : text;
+    const listText = (isTableRow ? text.split('\t')[0] : text).replace(LIST_ENDING, '');
     return requestedItems.length > 0
       ? requestedItems
-      : splitSupplyList(listText.replace(/\uE001/g, '').replace(/を?ご?持参$/, ''));
+      : splitSupplyList(listText.replace(/^.*\uE001[^:]{0,3}:|\uE001/g, ''));
   }
   if (statement.isHeading) return [];
   const requestedItems = readRequest(text, statement.next?.text);

@@ -8,9 +8,11 @@ export const BULLETS = '・•●○◯〇◎◆◇■□☐☑✓✔▪▫◦�
 const OPENING_BRACKETS = '【〈《≪<\\[〔';
 const CLOSING_BRACKETS = '】〉》≫>\\]〕';
 
+// 持参 at the end of a line is a verb, not a label.
+const NOT_A_VERB = '(?!ご?(?:持参|用意|準備)$)';
 const ANY_LABEL = [...Object.values(ja.LABELS), ...Object.values(en.LABELS)].join('|');
 const JAPANESE_LABEL = Object.values(ja.LABELS).join('|');
-const SUPPLIES_LABEL = `${ja.LABELS.supplies}|\\b${en.LABELS.supplies}`;
+const SUPPLIES_LABEL = `${NOT_A_VERB}${ja.LABELS.supplies}|\\b${en.LABELS.supplies}`;
 
 const MARKER = pattern`
   ^(?:[${BULLETS}※#]+|[-–](?!\d)|[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF\uE000-\uF8FF]|o(?= )
@@ -25,7 +27,7 @@ const LEADING_LABEL = pattern`
 
 /** Matches the space before a label in the middle of a line. */
 export const INLINE_LABEL_BOUNDARY = compilePattern('gi')`
-  [\s(、,/${BULLETS}](?=(?!due:)(?:${ANY_LABEL}) ?:|${ja.LABELS.supplies}(?:[\s・]|\.\.))
+  [\s(、,/${BULLETS}](?=(?!due:)(?:${ANY_LABEL}) ?:|${NOT_A_VERB}${ja.LABELS.supplies}(?:[\s・/は]|\.\.|$))
   |.(?=[${OPENING_BRACKETS}](?:${ANY_LABEL})[${CLOSING_BRACKETS}])(?<=\s)`;
 
 const NAMED_SUPPLIES_LABEL = pattern`

@@ -4,7 +4,9 @@ import { removeParentheses } from './brackets';
 import { compilePattern, containsJapanese } from './patterns';
 
 const JAPANESE_PREDICATE = compilePattern()`${ja.PREDICATE_ENDINGS}[ねよか]?(?:[。!?♪、\s]|$)|。`;
-const ENGLISH_VERB = compilePattern('i')`\b${en.FINITE_VERBS}\b`;
+const ENGLISH_VERB = compilePattern(
+  'i',
+)`\b${en.FINITE_VERBS}\b|^${en.IMPERATIVES} (?:an?|the|your|all|us|in|at) `;
 const MIN_SENTENCE_WORD_COUNT = 3;
 const MIN_TERMINATED_WORD_COUNT = 7;
 const LOWERCASE_WORDS = /(?: [a-z]+\b.*?){3}/;
@@ -13,15 +15,26 @@ export const SENTENCE_BOUNDARY = compilePattern('g')`
   。|(?<=[すねよういんたか])[!?]+(?![」』)])|\s?(?=※)(?<=.)(?!^)※
   |(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]+"?\s+(?=["A-Z])`;
 
-function countWords(text) {
+export function countWords(text) {
   return text.split(' ').length;
+}
+
+function isTitleCase(text) {
+  return (
+    /[a-z]/.test(text) &&
+    !/(?:^|\s)(?!(?:and|the|for|to|of|with|in|at|on|a|[ap]m)\b)[a-z]/.test(text)
+  );
 }
 
 /** Tells a clause with a verb from a noun phrase, such as a heading or a schedule row. */
 export function isSentence(text) {
   const outerText = removeParentheses(text);
   if (containsJapanese(outerText)) return JAPANESE_PREDICATE.test(outerText);
-  return countWords(outerText) >= MIN_SENTENCE_WORD_COUNT && ENGLISH_VERB.test(outerText);
+  return (
+    countWords(outerText) >= MIN_SENTENCE_WORD_COUNT &&
+    ENGLISH_VERB.test(outerText) &&
+    !isTitleCase(outerText)
+  );
 }
 
 /** Like `isSentence`, for a `text` that ends in a full stop, where no known verb is needed. */

@@ -1,4 +1,4 @@
-import { compilePattern, findMatches, getMatchEnd } from '../text/patterns';
+import { compilePattern, containsJapanese, findMatches, getMatchEnd } from '../text/patterns';
 import { END_WORD, MEETING_WORD, RECEPTION_WORD, START_WORD } from '../vocabulary';
 
 const MERIDIEM = String.raw`(?: ?([ap])\.?m\b\.?| ?(noon))`;
@@ -13,6 +13,7 @@ const CLAUSE_BOUNDARY = /[、,;。()/\t]| and | but /;
 const NOON_HOUR = 12;
 // School events do not start before 7:00, so a smaller hour without am or pm is in the afternoon.
 const EARLIEST_MORNING_HOUR = 7;
+const EARLIEST_MEETING_HOUR = 6;
 const EVENING_WORD = /night|evening|disco|quiz|dinner|concert/i;
 
 /** How well a time serves as the event's time. A higher rank wins. */
@@ -28,15 +29,23 @@ function parseMatch(match) {
     hour: hour ? Number(hour) : NOON_HOUR,
     minute: half ? 30 : Number(minute ?? clockMinute ?? 0),
     isAfternoon: marker ? /^(?:午後|夜|夕方|ごご|p|n)/i.test(marker) : null,
+    hasColon: separator === ':',
     // 8.40 may be a decimal, so it needs am, pm, a preposition or a range.
     needsContext: separator === '.' && !marker,
   };
 }
 
-function formatTime({ hour, minute, isAfternoon }, rangeEnd, text) {
+function formatTime({ hour, minute, isAfternoon, hasColon }, rangeEnd, text) {
   const endsInAfternoon = rangeEnd?.isAfternoon && hour <= rangeEnd.hour % NOON_HOUR;
   const isEvening = hour <= EARLIEST_MORNING_HOUR + 1 && !rangeEnd && EVENING_WORD.test(text);
-  const addsHalfDay = isAfternoon ?? (endsInAfternoon || isEvening || hour < EARLIEST_MORNING_HOUR);
+  // Japanese pages write 6:50 on the 24-hour clock.
+  const isEarlyMorning =
+    hour >= EARLIEST_MEETING_HOUR &&
+    containsJapanese(text) &&
+    (hasColon || MEETING_WORD.test(text));
+  const addsHalfDay =
+    isAfternoon ??
+    (endsInAfternoon || isEvening || (hour < EARLIEST_MORNING_HOUR && !isEarlyMorning));
   const fullHour = addsHalfDay && hour < NOON_HOUR ? hour + NOON_HOUR : hour;
   return `${String(fullHour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
 }
@@ -51,6 +60,7 @@ function rankCue(text) {
 function rankTime(before, after, isCueFirst) {
   if (/^(?:頃|ごろ)?まで(?!に.{0,8}(?:集|登|来|お越))/.test(after) || /~$/.test(before))
     return TIME_RANK.end;
+  if (/^(?:頃|ごろ)?までに/.test(after)) return TIME_RANK.meeting;
   const [nearCue, farCue] = isCueFirst ? [before, after] : [after, before];
   return rankCue(nearCue) ?? rankCue(farCue) ?? TIME_RANK.plain;
 }
@@ -106,5 +116,13 @@ export function selectStartTime(times) {
   return times.reduce(
     (best, time) => (time.rank > (best?.rank ?? TIME_RANK.end) ? time : best),
     null,
+  );
+}
+
+/** Replaces each time in `text` with U+E001, the placeholder that also stands for a date. */
+export function maskTimes(text) {
+  return findTimes(text).reduceRight(
+    (result, { start, end }) => `${result.slice(0, start)}\uE001${result.slice(end)}`,
+    text,
   );
 }

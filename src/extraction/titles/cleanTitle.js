@@ -43,5 +43,5 @@ export function readHeadingTitle(text) {
         '',
       ),
   );
-  return title.length > 1 && !GENERIC_HEADING.test(title) ? title : null;
+  return title.length > 1 && !GENERIC_HEADING.test(title) && !/\d月$/.test(title) ? title : null;
 }

@@ -10,7 +10,9 @@ const pattern = compilePattern('i');
 const STOP_WORD = `(?:${FUNCTION_WORDS}|${en.EVENT_VERBS}|${en.EVENT_PREDICATES}|\\w+'ll|\\w+'re|don't|forget|remember|reminder|note|return|submit|complete|sign|pay|send|bring|join|come|due|held|next|annual|upcoming|attached|signed|completed|enclosed|short|brief|exciting|wonderful|remaining|outstanding)`;
 // A run of content words, which may continue through "of", "and" or "to" into a proper name.
 const CONTENT_WORD = String.raw`(?!${STOP_WORD}(?![\w'-]))[\w£$][\w'/&-]*`;
-const PHRASE = compilePattern('gi')`(?<![\w'-])${CONTENT_WORD}(?: (?:& )?${CONTENT_WORD})*`;
+const PHRASE = compilePattern(
+  'gi',
+)`(?<![\w'-])(?:(?:end|start) of (?:the )?|back to )?${CONTENT_WORD}(?: (?:& )?${CONTENT_WORD})*`;
 const PROPER_NAME =
   /(?<![\w'-])(?:[A-Z][\w'-]*|\d+(?:st|nd|rd|th))(?: (?:(?:of|and|&|the|to|for|with|a|in the|of the) )?(?:[A-Z][\w'-]*|\d\w*))+/g;
 const DESTINATION =

@@ -1,3 +1,4 @@
+import { isKnownSupply } from '../supplies/splitSupplyList';
 import { removeParentheses } from '../text/brackets';
 import { compilePattern, findMatches, getMatchEnd, HIRAGANA } from '../text/patterns';
 import { AUDIENCE, PLACE } from '../vocabulary';
@@ -14,12 +15,17 @@ const WORD_OR_BOUNDARY = compilePattern('g')`
   |([、,\s\uE001:!]|を|です|ます|ました|(?<![${HIRAGANA}]|^)(?:${PARTICLE})|(?:${PARTICLE})(?![${HIRAGANA}])|(?<=[きりびみせ])[はがに]|[はがに](?=[ごお][^${HIRAGANA}])|のため)`;
 const MODIFIER = pattern`^.*(?:[^${HIRAGANA}](?:する|した|される|れる|いる|う|く|ちに待った|しい|な)|ている|ていた|いただく|する)(?=[^${HIRAGANA}]|お)(?!会|式)`;
 const LEADING_WORDS =
-  /^(?:の|[はもに](?![ぁ-ゖ])|いよいよ|また|なお|さて|そして|(?:今年度?|本年度?|毎年|恒例|次回|今回|来週|今週|今月|来月|[^の]*最後|[^の]*最初|初めて|はじめて|本校|本園|下|下記|別紙|同封|添付|次|予定)の|毎年)+/;
+  /^(?:の|[はもに](?![ぁ-ゖ])|いよいよ|また|なお|さて|そして|(?:今年度?|本年度?|毎年|恒例|次回|今回|来週|今週|今月|来月|[^の]*最後|[^の]*最初|初めて|はじめて|本校|本園|下|下記|別紙|同封|添付|次|予定)の|毎年|(?:下記|次|以下|標記|左記)の(?:とおり|通り|よう)|とおり)+/;
 const EVENT_ENDING = pattern`${ja.EVENT_NOUNS}[」』]?$`;
 const DEADLINE_ENDING = pattern`${ja.DEADLINE_NOUNS}[」』]?$`;
 const DEADLINE_SUFFIX = pattern`の?(?:提出)?${DEADLINE_WORDS}日?$`;
 const SUBJECT = pattern`(?:^|の)${ja.SUBJECTS}(?:の(?:授業|学習|時間)|の?「.*」|の)?$`;
 const APPLICANT = /^[^、をに]+[をにへ][^、を]{0,12}(?:方|ご家庭|場合)は/;
+const VERBAL_NOUN =
+  /^(見学|体験|訪問|鑑賞|観察|収穫|探検|たんけん|清掃|撮影|測定|販売|回収)(?:し|す|いた|させ)/;
+const STAGE =
+  /^[はが]、?(?:\uE001(?:から|より|で|に)、?)?(?:(始ま|はじま|開始|スタート)|終了|終わ|おしまい)/;
+const REQUEST = /ください|お願い|持たせ|持って/;
 const EVENT_PREDICATE = pattern`^${ja.EVENT_PREDICATES}`;
 const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時)?$|[てでしるたくい]$(?<!拾い|集い|つどい|払い)`;
 const MAX_PHRASE_LENGTH = 16;
@@ -52,12 +58,41 @@ function trimPhrase(text) {
   return phrase.length > MAX_PHRASE_LENGTH ? phrase.replace(/^.*[^ぁ-ゖ]の(?=.{3})/, '') : phrase;
 }
 
+/** The object of a verb names the activity, unless it is a thing to bring: 苗を植えます。 */
+function scoreObject(name, following) {
+  if (/^は、?\uE001/.test(following)) return 2;
+  if (!following.startsWith('を')) return following.startsWith('は') ? 0.5 : 0;
+  return REQUEST.test(following) || isKnownSupply(name) ? 0.5 : 1.5;
+}
+
+/** Joins "授業参観と懇談会" into one name, and turns "消防署を見学します" into 消防署見学. */
+function joinPhrases(phrases) {
+  const joined = [];
+  for (const phrase of phrases) {
+    const previous = joined.at(-1);
+    const particle = previous?.following.slice(
+      0,
+      phrase.start - previous.start - previous.text.length,
+    );
+    const isEvent = EVENT_ENDING.test(phrase.text);
+    const verbalNoun = /^[をへ]$/.test(particle) && VERBAL_NOUN.exec(phrase.text)?.[1];
+    if (verbalNoun)
+      joined.push({ ...previous, text: previous.text + verbalNoun, following: 'を行' });
+    else if (particle === 'と' && isEvent && EVENT_ENDING.test(previous.text))
+      joined[joined.length - 1] = {
+        ...phrase,
+        start: previous.start,
+        text: `${previous.text}と${phrase.text}`,
+      };
+    else joined.push(phrase);
+  }
+  return joined;
+}
+
 function scoreEventPhrase(name, { text, following }) {
   const isEventNoun = EVENT_ENDING.test(name);
   if (!isEventNoun && (PLACE.test(name) || AUDIENCE.test(name))) return 0;
-  const predicateScore = EVENT_PREDICATE.test(following)
-    ? 2
-    : Number(/^[はを]/.test(following)) / 2;
+  const predicateScore = EVENT_PREDICATE.test(following) ? 2 : scoreObject(name, following);
   return (
     (isEventNoun ? 3 : 0) + predicateScore + (/[」』]$/.test(text) || SUBJECT.test(name) ? 1.5 : 0)
   );
@@ -84,7 +119,7 @@ function scoreDeadlinePhrase(name, { text, following }) {
  * In `sentence`, U+E001 stands for each date and time.
  */
 export function listJapaneseNames(sentence, isDeadline) {
-  return splitPhrases(removeParentheses(sentence)).flatMap((phrase) => {
+  return joinPhrases(splitPhrases(removeParentheses(sentence))).flatMap((phrase) => {
     const name = trimPhrase(isDeadline ? phrase.text.replace(DEADLINE_SUFFIX, '') : phrase.text);
     if (
       name === '' ||
@@ -92,8 +127,9 @@ export function listJapaneseNames(sentence, isDeadline) {
       (NON_EVENT.test(name) && !(EVENT_ENDING.test(name) && !/^[こそ]の日$/.test(name)))
     )
       return [];
+    const stage = !isDeadline && !EVENT_ENDING.test(name) && STAGE.exec(phrase.following);
     return {
-      text: cleanTitle(name),
+      text: cleanTitle(stage ? name + (stage[1] ? '開始' : '終了') : name),
       isLesson: SUBJECT.test(name),
       score: (isDeadline ? scoreDeadlinePhrase : scoreEventPhrase)(name, phrase),
     };

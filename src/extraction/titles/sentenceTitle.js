@@ -1,5 +1,5 @@
 import { containsJapanese } from '../text/patterns';
-import { findTimes } from '../times/findTimes';
+import { maskTimes } from '../times/findTimes';
 import { listEnglishNames } from './englishSentenceTitle';
 import { listJapaneseNames } from './japaneseSentenceTitle';
 
@@ -11,13 +11,6 @@ const BARE_NAME =
   /^(?:trip|visit|excursion|event|session|meeting|program(?:me)?|workshop|camp|show|performance|party|標記の?.*|本?会|イベント|式|見学|体験|作業|検査)$/i;
 const MIN_SCORE = 1.5;
 const MIN_CERTAIN_SCORE = 3;
-
-function maskTimes(text) {
-  return findTimes(text).reduceRight(
-    (result, { start, end }) => `${result.slice(0, start)}\uE001${result.slice(end)}`,
-    text,
-  );
-}
 
 /**
  * Returns `{ text, isCertain }` for the best name in `sentence`, or null. A name is certain when it

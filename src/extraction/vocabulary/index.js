@@ -31,6 +31,9 @@ export const START_WORD = compileWords(jaGrammar.START_WORDS, enGrammar.START_WO
 export const EVENT_NAME = pattern`${jaEvents.EVENT_NOUNS}(?:[」』\s(・、]|$)|\b${enEvents.EVENT_NOUNS}s?\b`;
 export const DEADLINE_NAME = pattern`(?:${jaEvents.DEADLINE_NOUNS}|\b${enEvents.DEADLINE_NOUNS}s?)$`;
 export const LESSON = pattern`^${jaEvents.SUBJECTS}$`;
+export const OVERNIGHT_EVENT =
+  /泊|旅行|合宿|林間|臨海|キャンプ|移動教室|\b(?:camp|residential|overnight)\b/i;
+export const CLOSURE = /(?:お休み|休[業校園所]日?|代休|休日)$|\b(?:no school|closed)\b/i;
 export const AUDIENCE = pattern`^(?:${jaEvents.AUDIENCES}(?:のみ|対象)?|${enEvents.AUDIENCES}(?: only)?)$`;
 export const PLACE = pattern`
   ${jaEvents.PLACE_NOUNS}$|^(?:(?:in|at) )?(?:the )?(?:school |main |sports )?${enEvents.PLACE_NOUNS}$`;
@@ -38,6 +41,7 @@ export const PUBLIC_HOLIDAY = pattern`^${jaEvents.PUBLIC_HOLIDAYS}$|${enEvents.P
 
 export const BIRTHDAY_HEADING =
   /誕生日おめでとう|たんじょう(?:び|日)おめでとう|生まれの(?:お友|おとも)|birthdays?$/i;
+export const WEEK_HEADING = pattern`${jaLabels.WEEK_HEADINGS}|${enLabels.WEEK_HEADINGS}`;
 export const BOILERPLATE = pattern`${jaLabels.BOILERPLATE}|${enLabels.BOILERPLATE}`;
 export const GENERIC_HEADING = pattern`^(?:${jaLabels.GENERIC_HEADINGS}|${enLabels.GENERIC_HEADINGS})$`;
 export const MASTHEAD_WORD = pattern`${jaLabels.MASTHEAD_WORDS}|${enLabels.MASTHEAD_WORDS}`;

@@ -17,6 +17,7 @@ import { getMatchEnd } from '../../text/patterns';
  * @property {number} [eraYear] A year without its era's name.
  * @property {number} [monthOffset] Months from the issue date.
  * @property {number} [weekOffset] Weeks from the issue date.
+ * @property {DateToken} [weekStart] The first day of the week in which `weekday` falls.
  * @property {number} [dayOffset] Days from the issue date.
  */
 

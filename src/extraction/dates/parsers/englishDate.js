@@ -7,8 +7,8 @@ const pattern = compilePattern('gi');
 
 const LEADING_WEEKDAY = String.raw`(?:\b(${WEEKDAYS})\b\.?,?\s?(?:[-–] )?(?:the )?)`;
 const TRAILING_WEEKDAY = String.raw`(?: ?\((${WEEKDAYS})\.?\)|,?\s(${WEEKDAYS})(?=\s?[-–:\t]|$))?`;
-const YEAR = String.raw`(?:[,-]? ?((?:19|20)\d\d)\b)?`;
-const NOT_A_TIME = String.raw`(?![:.]\d\d| ?[ap]\.?m\b|/\d)`;
+const YEAR = String.raw`(?:[,-]? ?((?:19|20)\d\d|(?<=-[a-z]{3}-)\d\d)\b)?`;
+const NOT_A_TIME = String.raw`(?![:.]\d| ?[ap]\.?m\b|/\d)`;
 const DAY = String.raw`(\d{1,2})${ORDINAL_SUFFIXES}?\b${NOT_A_TIME}`;
 
 const DAY_FIRST = pattern`
@@ -21,7 +21,7 @@ const NUMBERED_NOUN = compilePattern('i')`\b${NUMBERED_NOUNS} $`;
 
 function createFullToken(match, monthName, dayText, isDayFirst) {
   return createToken(match, {
-    year: match[4] ? Number(match[4]) : null,
+    year: match[4] ? Number(match[4].padStart(4, '20')) : null,
     month: parseMonthName(monthName),
     day: Number(dayText),
     weekday: parseWeekday(match[1] ?? match[5] ?? match[6]),

@@ -4,7 +4,7 @@ import { createToken } from './dateToken';
 
 const PATTERN = compilePattern('g')`
   (?:(令和|平成|昭和|[RH])?(\d{4}|\d{1,2}|元)(?:\([^()]{2,6}\))?年(?:\([^()]{2,6}\))? ?)?
-  (?<!\d)(\d{1,2})(?:月|がつ) ?(\d{1,2})(?:日(?!間)|にち|(?=\(${JAPANESE_WEEKDAY}\)|[・、,~-]\d{1,2}[日・、,]))
+  (?<!\d)(\d{1,2})月 ?(\d{1,2})(?:日(?!間)|(?=\(${JAPANESE_WEEKDAY}\)|[・、,~-]\d{1,2}[日・、,]))
   (?:\((${JAPANESE_WEEKDAY})\))?`;
 
 function parseYear(eraName, yearText) {

@@ -57,8 +57,8 @@ function parseYearLast(match) {
 
 function parseYearless(match, text) {
   const weekday = parseWeekday(match[1] ?? match[5] ?? match[6]);
-  // 8.29 is a date only before a bracketed weekday: "Friday 8.30" is a time.
-  if (match[3] === '.' && !match[5]) return [];
+  // 8.29 is a date only beside a weekday, and "Friday 8.30" is a time.
+  if (match[3] === '.' && !match[5] && !(match[1] && match[4].length === 1)) return [];
   const isWeak = weekday === null && !hasDateContext(match, text);
   const [month, day] = [Number(match[2]), Number(match[4])];
   return createToken(match, { month, day, weekday, isWeak, isOrderAmbiguous: true });

@@ -7,19 +7,20 @@ const pattern = compilePattern('gi');
 
 const JAPANESE_DAY = pattern`(${Object.keys(ja.RELATIVE_DAY_OFFSETS).join('|')})(?![へを]|香|なろ)`;
 const JAPANESE_WEEK = pattern`
-  (?:(${Object.keys(ja.RELATIVE_WEEK_OFFSETS).join('|')})|今度|次)の?[ 、]?(${JAPANESE_WEEKDAY})曜日?`;
+  (?:(${Object.keys(ja.RELATIVE_WEEK_OFFSETS).join('|')})|今度|次)の?[ 、]?(${JAPANESE_WEEKDAY})曜日?|(?<![週・、と~第\d])(${JAPANESE_WEEKDAY})曜日(?=に(?!は)|まで)`;
 const ENGLISH_DAY = /\b(?:(tomorrow)|tonight|(?<=due )today)\b/gi;
 const ENGLISH_WEEK =
-  /\b(this coming|this|next|by|due|on) ((?:mon|tues|wednes|thurs|fri|satur|sun)day)\b(?!'s)( next week)?/gi;
+  /(?:\b(this coming|this|next|by|due|on) |(?<=^|: )(?=\w+ (?:is|will be) ))((?:mon|tues|wednes|thurs|fri|satur|sun)day)\b(?!'s)( next week)?/gi;
+const RECURRENCE = /毎週|隔週|毎月|\b(?:every|each (?:week|\w+day)|weekly)\b/i;
 const RELATIVE_WORD = /[明本今]日|明後日|あ(?:した|す|さって)|曜|tomorrow|tonight|day\b/i;
 
 function getEnglishWeekOffset(match) {
-  return match[3] || match[1].toLowerCase() === 'next' ? 1 : undefined;
+  return match[3] || match[1]?.toLowerCase() === 'next' ? 1 : undefined;
 }
 
 /** Parses days relative to the issue date: 明日, 来週の火曜日, "tomorrow" and "next Tuesday". */
 export function parseRelativeDates(text) {
-  if (!RELATIVE_WORD.test(text)) return [];
+  if (!RELATIVE_WORD.test(text) || RECURRENCE.test(text)) return [];
   return [
     ...findMatches(JAPANESE_DAY, text)
       .map((match) => createToken(match, { dayOffset: ja.RELATIVE_DAY_OFFSETS[match[1]] }))
@@ -28,7 +29,7 @@ export function parseRelativeDates(text) {
       ),
     ...findMatches(JAPANESE_WEEK, text).map((match) =>
       createToken(match, {
-        weekday: parseWeekday(match[2]),
+        weekday: parseWeekday(match[2] ?? match[3]),
         weekOffset: ja.RELATIVE_WEEK_OFFSETS[match[1]],
       }),
     ),

@@ -18,6 +18,7 @@ export const EVENT_NOUNS = anyOf`
 export const DEADLINE_NOUNS = anyOf`
   form|slip|payment|fee|money|deposit|balance|contribution|donation|order|application|registration|enrol?ment|booking|consent|permission
   survey|questionnaire|project|homework|log|report|essay|entry|entries|ticket|book|envelope|packet|note|nomination|tuition|RSVP|reply|replies
+  record|document|paperwork|waiver|agreement|contract|assignment|submission|request|dues|sign-?up|response
 `;
 
 /** Precedes the name of an event in a sentence. */

@@ -13,6 +13,9 @@ export const WEEKDAYS = anyOf`
 `;
 export const ORDINAL_SUFFIXES = anyOf`st|nd|rd|th`;
 
+/** Marks a page from a country that prints the day first. */
+export const BRITISH_USAGE = anyOf`£|\b(?:carers?|head ?teacher|half[- ]term|year [1-9]|programme|canteen|pupils)\b`;
+
 export const ABBREVIATIONS = anyOf`
   Mrs?|Ms|Dr|St|Mt|No|vs|approx|e\.g|i\.e|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec
   Mon|Tues?|Wed|Thu|Thurs?|Fri|Sat|Sun
@@ -23,6 +26,8 @@ export const FINITE_VERBS = anyOf`
   us|it's|\w+n't|\w+'ll|\w+'re|takes? place|runs from|needs? to|thank|thanks|remember|join
   did|went|came|took|won|enjoyed|raised|loved|congratulations|needs? an?|should|let's|there's
 `;
+
+export const IMPERATIVES = anyOf`return|bring|send|wear|pay|pack|come|meet|sign|complete|make|let|submit|book|order|keep|see|look|get|help`;
 
 /** Words that never start or end the name of an event or a supply. */
 export const FUNCTION_WORDS = anyOf`
@@ -42,7 +47,7 @@ export const PAST_MARKERS = anyOf`
 export const CANCELLATIONS = anyOf`cancell?ed|called off|no longer`;
 export const POSTPONEMENTS = anyOf`postponed|rescheduled|moved|changed|rearranged|put back`;
 export const RAIN_WORDS = anyOf`
-  rain (?:date|day)|(?:if|case of|event of) (?:\w+ ){0,3}(?:rains?|weather|wet)|(?:reserve|back-?up|alternate) (?:date|day)
+  rain (?:date|day)|(?:if|case of|event of) (?:\w+ ){0,3}(?:rains?|raining|weather|wet)|(?:reserve|back-?up|alternate) (?:date|day)
   wet weather|rained (?:off|out)|snow date
 `;
 
@@ -66,6 +71,6 @@ export const MEETING_WORDS = anyOf`meet|meeting at|arrive|arrival|assemble|gathe
 export const START_WORDS = anyOf`starts?|starting|begins?|beginning|commenc\w+|leaves?|leaving|depart\w*|kicks? off|runs?|held|takes? place|join us`;
 export const RECEPTION_WORDS = anyOf`(?:doors|gates) (?:will )?open|registration|check-in|sign-in|drop[- ]off`;
 export const END_WORDS = anyOf`
-  dismiss\w*|clos(?:es?|ing)|finish\w*|ends?|return\w*|back|pick[- ]?up|picked up|collect\w*|home time|until
+  dismiss\w*|clos(?:es?|ing)|finish\w*|ends?(?! of)|return\w*|back(?! to school)|pick[- ]?up|picked up|collect\w*|home time|until
 `;
 export const NOTIFICATION_WORDS = anyOf`call|phone|e-?mail|text|office|decision|daily`;

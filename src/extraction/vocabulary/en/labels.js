@@ -3,7 +3,7 @@ import { anyOf } from '../../text/patterns';
 /** Labels of a notice's fields and headers of a table's columns, by the role of their value. */
 export const LABELS = {
   supplies: anyOf`
-    (?:what|things|items) to (?:bring|pack|send)(?: (?:and|&) wear| along| in)?|(?:to |please )?(?:bring|pack)
+    (?:what|things|items) to (?:bring|pack|send)(?: (?:and|&) wear| along| in)?|(?:to |please )?(?:bring|pack|send in)
     what (?:you|they|your child|children|students)(?: will|'ll)? needs?|(?:packing|kit|supply|equipment|gear) list
     (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|checklist|needed|BYO
   `,
@@ -14,7 +14,7 @@ export const LABELS = {
   title: anyOf`events?|what|activity|re|subject|excursion|trip`,
   other: anyOf`
     where|venue|location|place|destination|who|cost|price|fee|tickets|wear|what to wear|dress(?: code)?|uniform
-    clothing|transport(?:ation)?|travel|contact|return(?:ing| time)?|pick[- ]?up|dismissal|why|notes?|lunch|homework
+    clothing|transport(?:ation)?|travel|contact|return(?:ing| time)?|pick[- ]?up|dismissal|why|(?:please )?leave at home|(?:what )?not to bring|(?:please )?do not (?:bring|pack|send)|notes?|lunch|homework
   `,
 };
 
@@ -33,9 +33,12 @@ export const COLUMN_HEADERS = {
 export const GENERIC_HEADINGS = anyOf`
   (?:[\w']+ ){0,3}(?:dates|events|calendars?|diary|schedule|reminders?|notices|announcements|news|updates?|information|details|overview)
   dates (?:for|to) .*|save the dates?|(?:also )?coming (?:up|soon).*|looking ahead|what's (?:on|happening|coming).*|upcoming.*
-  (?:this|next) (?:week|month|term)|.*at a glance|(?:a )?(?:note|message|word) from .*|from the .*|don't forget|please note
+  (?:this|next) (?:week|month|term)|.*(?:at a glance|week ahead).*|(?:a )?(?:note|message|word) from .*|from the .*|don't forget|please note
   important|thank you|welcome(?: back)?|term \d|(?:autumn|spring|summer) term(?: \d+)?|you're invited
 `;
+
+/** Headings of one week's plan. */
+export const WEEK_HEADINGS = anyOf`\bweek (?:of|beginning|commencing|ahead|at a glance)\b|^(?:coming up |events |reminders for )?(?:this|next) week(?:'s \w+)?:?$|^w/[cb]$`;
 
 /** Lines of a letterhead or a closing. */
 export const BOILERPLATE = anyOf`

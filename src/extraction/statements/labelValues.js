@@ -1,64 +1,10 @@
 import { isBareGroup } from '../dates/findDateGroups';
-import { parseMonthHeading } from '../dates/monthHeading';
-import { isSupplyList } from '../supplies/splitSupplyList';
-import { removeParentheses } from '../text/brackets';
-import { measureTextWidth } from '../text/patterns';
-import { findTimes } from '../times/findTimes';
-import {
-  BOILERPLATE,
-  EVENT_NAME,
-  GENERIC_HEADING,
-  MASTHEAD_WORD,
-  NOTICE_SUFFIX,
-  PLACE,
-  RAIN_WORD,
-  SUPPLY_NAME,
-} from '../vocabulary';
+import { isKnownSupply, isSupplyList } from '../supplies/splitSupplyList';
+import { BOILERPLATE, EVENT_NAME, NOTICE_SUFFIX, RAIN_WORD } from '../vocabulary';
+import { hasHeadingCue } from './headings';
 
-const MAX_HEADING_WIDTH = 64;
-const LARGE_TEXT_RATIO = 1.12;
-const HEADING_MARKER = /[■◆◇◎★☆▼#]/;
 const NUMBERED_FIELD = /^\(?(\d)[.)、]?\s?([^\s\d:]{2,8}(?=[\s:]+\S)|[^\s\d:]{2,3}$)/;
 const FURTHER_DATE_PREFIX = /^(?:第?\d[回日]目?|(?:day|session) \d|and|or)?[\s:]*$/i;
-const LIST_MARKER = /[・•□☐-]/;
-const NON_HEADING = /^[(\d\s:~-]+\)?$|^\(.*\)$|\d ?円| ・|[$£]\d/;
-const ORGANIZATION_SUFFIX = /(?:父母の|保護者|後援|育成|子ども|自治|町内|教育委員)会$/;
-const BRACKETED_HEADING = /^[【〈《≪<[].*[】〉》≫>\]]$/;
-
-export function markMonthHeadings(statements) {
-  for (const statement of statements) {
-    const { text, isSentence, dateGroups, isTableRow } = statement;
-    const isMasthead = MASTHEAD_WORD.test(text);
-    const hasDate = dateGroups.some((group) => !isBareGroup(group));
-    if (
-      isSentence ||
-      isTableRow ||
-      (hasDate && !/月号/.test(text)) ||
-      measureTextWidth(text) > MAX_HEADING_WIDTH
-    )
-      continue;
-    const heading = parseMonthHeading(text);
-    if (
-      !heading ||
-      (EVENT_NAME.test(text) &&
-        !isMasthead &&
-        !GENERIC_HEADING.test(text) &&
-        !/予定|行事/.test(text))
-    )
-      continue;
-    Object.assign(statement, { monthHeading: heading, isMasthead });
-  }
-}
-
-function hasHeadingCue({ text, marker, sizeRatio }) {
-  return (
-    sizeRatio > LARGE_TEXT_RATIO ||
-    HEADING_MARKER.test(marker) ||
-    BRACKETED_HEADING.test(text) ||
-    NOTICE_SUFFIX.test(removeParentheses(text)) ||
-    GENERIC_HEADING.test(text)
-  );
-}
 
 const getMarkerKind = (marker) => marker.replace(/\d+/, '0');
 
@@ -75,9 +21,7 @@ function continuesSupplyList(statement, list, nextStatement) {
   if (hasHeadingCue(statement) || BOILERPLATE.test(text)) return false;
   if (isSupplyList(text)) return true;
   const headsNextStatement =
-    nextStatement &&
-    !nextStatement.marker &&
-    !SUPPLY_NAME.test(removeParentheses(nextStatement.text));
+    nextStatement && !nextStatement.marker && !isKnownSupply(nextStatement.text);
   return (
     list.isVertical &&
     !marker &&
@@ -85,6 +29,13 @@ function continuesSupplyList(statement, list, nextStatement) {
     !headsNextStatement &&
     !statement.paragraph.lines[0].followsBlankLine
   );
+}
+
+/** Under a supplies label, a row may say what to bring on one day: "13日(火) 体操服". */
+function isDatedSupplyList({ text, label, isSentence, dateGroups }) {
+  if (label || isSentence || dateGroups.length !== 1) return false;
+  const rest = text.slice(dateGroups[0].end);
+  return !EVENT_NAME.test(rest) && (isSupplyList(rest) || rest.startsWith('):'));
 }
 
 /** A value may go on with a further date, or with the next item of a numbered list. */
@@ -123,6 +74,10 @@ export function markLabelValues(statements) {
         isListItem: true,
         monthHeading: null,
       });
+      return;
+    }
+    if (list && isDatedSupplyList(statement)) {
+      statement.label = { ...list.label };
       return;
     }
     // A sentence may introduce the items: 次のものを用意してください。
@@ -165,46 +120,5 @@ export function markNumberedFields(statements) {
       Object.assign(statement, { label: { role: 'other', name: match[2] }, dateGroups: [] });
     }
     nextNumber = statement.label ? Number(match[1]) + 1 : null;
-  }
-}
-
-function canBeHeading(statement) {
-  const { text, label, dateGroups, marker, isTableRow, startsParagraph, paragraph, next } =
-    statement;
-  if (label || isTableRow || dateGroups.length > 0 || marker === '※') return false;
-  const fillsParagraph = startsParagraph && next?.startsParagraph !== false;
-  if (!fillsParagraph || text.length < 2 || measureTextWidth(text) > MAX_HEADING_WIDTH)
-    return false;
-  return !NON_HEADING.test(text) && !/[。.]$/.test(paragraph.text) && findTimes(text).length === 0;
-}
-
-/** Marks the lines that start a section. */
-export function markHeadings(statements) {
-  let plainLineCount = 0;
-  for (const statement of statements) {
-    const { text, marker, next } = statement;
-    if (!canBeHeading(statement)) {
-      plainLineCount = 0;
-    } else if (hasHeadingCue(statement)) {
-      statement.isHeading = true;
-      plainLineCount = 0;
-    } else if (!statement.isSentence) {
-      // Without a cue, only what follows tells a heading from an item of a list or a table.
-      const headsText =
-        next &&
-        (next.isSentence || next.label || next.dateGroups.length > 0) &&
-        (!LIST_MARKER.test(marker) || next.marker !== marker);
-      const isEventName = EVENT_NAME.test(text.replace(ORGANIZATION_SUFFIX, ''));
-      const isOtherLine =
-        PLACE.test(text) ||
-        BOILERPLATE.test(text) ||
-        ((/[、,]/.test(text) || marker) && isSupplyList(text));
-      statement.isHeading = isEventName
-        ? headsText || !LIST_MARKER.test(marker)
-        : headsText &&
-          !isOtherLine &&
-          (plainLineCount < 2 || statement.paragraph.lines[0].followsBlankLine);
-      if (!BOILERPLATE.test(text)) plainLineCount += 1;
-    }
   }
 }

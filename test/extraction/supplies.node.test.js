@@ -1,0 +1,101 @@
+import { extractFromText, summarizeText } from './support/summarize';
+
+const listSupplies = (text) => extractFromText(text)[0].supplies;
+
+describe('Japanese supplies', () => {
+  test.each([
+    '持ち物：水筒、お弁当',
+    '持ち物・水筒、お弁当',
+    '持 ち 物 水筒 お弁当',
+    '【持ち物】水筒・お弁当',
+    '≪持参物≫\n水筒,お弁当',
+    '(持ち物:水筒、お弁当)',
+    '用意するもの…水筒／お弁当',
+    '持参：水筒、お弁当',
+    '用意：水筒、お弁当',
+    '持ち物\n・水筒\n・お弁当',
+    '持ち物\n①水筒 ②お弁当',
+    '持ち物\n(1)水筒\n(2)お弁当',
+    '□水筒 □お弁当',
+    '・水筒\n・お弁当',
+    '持ち物：水 筒、お 弁当',
+    '持ち物：水筒、お弁\n当',
+    '持ち物：水筒、お弁当など',
+    '持ち物：水筒、お弁当 ※おやつは不要です',
+    '持ち物：水筒、お弁当 服装：体操服',
+    '持ち物：水筒、お弁当、おやつは不要',
+    '水筒とお弁当を持たせてください。',
+    '暑くなりますので、水筒、お弁当を必ずご持参ください。',
+    '当日は水筒とお弁当が必要です。',
+    '持ってくるものは水筒とお弁当です。',
+    '水筒・お弁当持参',
+    '水筒とお弁当のご用意をお願いします。',
+    '水筒を持たせてください。また、お弁当もご用意ください。',
+    '水筒、お弁当を持って登園してください。',
+    '持ち物は、水筒、お弁当です。おやつは持たせないでください。',
+  ])('are read from %j', (text) => {
+    expect(summarizeText(`5月20日 遠足 ${text}`)).toBe('05-20 遠足 [水筒, お弁当]');
+    expect(summarizeText(`5月20日 遠足\n${text}`)).toBe('05-20 遠足 [水筒, お弁当]');
+  });
+
+  test('keep bracketed text whole', () => {
+    expect(listSupplies('5月20日 遠足\n持ち物：水筒（お茶、水）、帽子')).toEqual([
+      '水筒(お茶、水)',
+      '帽子',
+    ]);
+  });
+
+  test.each([
+    '・駐車場はありません',
+    'おやつは不要です。',
+    'ごみ袋は学校で用意します。',
+    '持ち物：特になし',
+    '持ち物には名前を書いてください。',
+    'ゲームを持ってきてはいけません。',
+    '事前の申し込みが必要です。',
+  ])('exclude %j', (text) => {
+    expect(listSupplies(`5月20日 遠足\n${text}`)).toEqual([]);
+  });
+
+  test('go to the event that their section names', () => {
+    const text = '5月20日 遠足\n5月25日 調理実習\n◆遠足について\n持ち物：水筒';
+    expect(summarizeText(text)).toBe('05-20 遠足 [水筒]; 05-25 調理実習');
+  });
+
+  test('of an undated request do not go to the previous event', () => {
+    const text = '5月20日 遠足\n5月25日 検診\nお願い\n空き箱をご用意ください。';
+    expect(summarizeText(text)).toBe('05-20 遠足; 05-25 検診');
+  });
+});
+
+describe('English supplies', () => {
+  test.each([
+    'Bring: hat, water bottle',
+    'WHAT TO BRING:\nhat and water bottle',
+    'Students should bring:\n• hat\n• water bottle',
+    'Children will need a hat and a water bottle.',
+    'Please send your child with a hat and a water bottle for the walk.',
+    "Don't forget to pack a hat and water bottle!",
+    'Please make sure your child has a hat and a water bottle.',
+    '☐ hat\n☐ water bottle',
+    'Bring a hat and a water bottle, but no money is needed.',
+    'A hat and a water bottle are required.',
+    'Your child will need the following items:\n- hat\n- water bottle',
+    'Pupils should wear uniform and bring a hat and a water bottle.',
+    'Items needed - hat; water bottle',
+    'Remember to bring their hat and water bottle to school.',
+  ])('are read from %j', (text) => {
+    expect(summarizeText(`May 20 Farm Trip\n${text}`)).toBe('05-20 Farm Trip [hat, water bottle]');
+  });
+
+  test.each([
+    'Please do not bring phones.',
+    'Children will not need a lunch.',
+    '• Carol singing',
+    'Stories bring families together.',
+    'We will need volunteers.',
+    'There is no need to bring money.',
+  ])('exclude %j', (text) => {
+    expect(listSupplies(`May 20 Farm Trip\n${text}`)).toEqual([]);
+  });
+});
