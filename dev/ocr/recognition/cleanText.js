@@ -21,8 +21,13 @@ const REPLACEMENTS = {
     // Angle brackets around a heading.
     [/^[くぐて<](?=.+>$)/, '<'],
   ],
-  // The English model lacks the bullet.
-  eng: [[/^[+«»*°¢](?= )|(?<= )[«»](?= )/g, '•']],
+  eng: [
+    // The English model lacks the bullet.
+    [/^[+«»*°¢](?= )|(?<= )[«»](?= )/g, '•'],
+    [/^\|(?= [a-z])/, 'I'],
+    // A narrow space before the digit 1 is often lost.
+    [/\b(Mon|Tue|Wed|Thu|Fri|Sat|Sun)(?=\d)/g, '$1 '],
+  ],
 };
 
 export function cleanText(text, language) {

@@ -46,6 +46,14 @@ async function readJapaneseLine(readBox, image, line) {
   return /\d[/:]\d/.test(cutReading.text) ? cutReading : reading;
 }
 
+/** Latin letters resemble most of the symbols, so only a leading bullet is classified. */
+async function readEnglishLine(readBox, image, line) {
+  const clusters = findSymbols(image, line);
+  const { symbol } = clusters[0];
+  if (!['□', '■', '●', '◆'].includes(symbol)) return readBox(line);
+  return readAroundSymbols(readBox, line, clusters, [`${symbol} `]);
+}
+
 /** Reads one `line` of `image`, preferring `language`. Returns `{ text, confidence }`. */
 export async function readLine(engine, image, line, language) {
   const readBox = async (box) => {
@@ -54,5 +62,7 @@ export async function readLine(engine, image, line, language) {
     const other = await readSegment(engine, image, box, language === 'jpn' ? 'eng' : 'jpn');
     return other.confidence > reading.confidence + LANGUAGE_SWITCH_MARGIN ? other : reading;
   };
-  return language === 'jpn' ? readJapaneseLine(readBox, image, line) : readBox(line);
+  return language === 'jpn'
+    ? readJapaneseLine(readBox, image, line)
+    : readEnglishLine(readBox, image, line);
 }

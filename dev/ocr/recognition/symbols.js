@@ -75,13 +75,33 @@ function isOutline(part) {
   return part.runs.every(isOnEdge) && part.runs.length > getHeight(part) * 1.5;
 }
 
+function isSquarish(box) {
+  return getSize(box) <= Math.min(getWidth(box), getHeight(box)) * 1.15;
+}
+
+function hasStraightTop(part) {
+  return part.runs.some((run) => run.y <= part.top + 1 && getWidth(run) > getWidth(part) * 0.8);
+}
+
+function isDoubleCircle(cluster, lineHeight) {
+  const isRing = (part) =>
+    getSize(part) >= lineHeight * 0.35 &&
+    isSquarish(part) &&
+    !hasStraightTop(part) &&
+    part.runs.length > getHeight(part) * 1.4;
+  return (
+    cluster.parts.length === 2 &&
+    isSquarish(cluster) &&
+    cluster.parts.every(isRing) &&
+    cluster.parts.some(isOutline)
+  );
+}
+
 function classifyBullet(image, part, lineHeight, { before, after }) {
-  const minSide = Math.min(getWidth(part), getHeight(part));
-  if (minSide < lineHeight * 0.6 || getSize(part) > minSide * 1.15) return null;
+  if (getHeight(part) < lineHeight * 0.55 || !isSquarish(part)) return null;
   // Only the space around it tells □ from 口.
   if (isOutline(part) && before > 0.5 && after > 0.3) {
-    const topRuns = part.runs.filter(({ y }) => y <= part.top + 1);
-    return topRuns.some((run) => getWidth(run) > getWidth(part) * 0.8) ? '□' : '○';
+    return hasStraightTop(part) ? '□' : '○';
   }
   if (!isSolid(part) || !isEvenlyInked(image, part)) return null;
   const fillRatio = getFillRatio(part);
@@ -99,6 +119,7 @@ function classifyCluster(image, cluster, lineHeight, spacing) {
       ? '：'
       : ':';
   }
+  if (isDoubleCircle(cluster, lineHeight) && spacing.before > 0.5) return '◎';
   if (cluster.parts.length > 1) return null;
   const [part] = cluster.parts;
   if (isWaveDash(part, lineHeight)) return '～';
