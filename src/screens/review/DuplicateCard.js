@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import DateTile from '../../components/DateTile';
+import Icon from '../../components/Icon';
+import { useTheme } from '../../hooks/useTheme';
+import { duplicateAllowed } from '../../state/slices/scanSlice';
+import { commonStyles } from '../../styles/commonStyles';
+import { radii, spacing } from '../../styles/theme';
+
+/** A candidate that is already on the child's calendar, which Save skips. */
+export default function DuplicateCard({ candidate: { id, draft } }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { colors, getChildColors } = useTheme();
+  return (
+    <View style={[styles.card, { borderColor: colors.textDisabled }]}>
+      <DateTile showsMonth date={draft.dueDate} colors={getChildColors(null)} />
+      <View style={commonStyles.fill}>
+        <View style={styles.heading}>
+          <AppText variant="button" color="textSecondary" style={commonStyles.shrink}>
+            {draft.title}
+          </AppText>
+          <Button
+            isSmall
+            variant="text"
+            label={t('review.addAnyway')}
+            style={styles.action}
+            onPress={() => dispatch(duplicateAllowed(id))}
+          />
+        </View>
+        <View style={styles.status}>
+          <Icon name="calendar-check-outline" size={17} color="success" />
+          <AppText variant="label" color="success" style={commonStyles.shrink}>
+            {t('review.duplicate')}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: 11,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: -6 },
+  action: { marginLeft: 'auto', marginRight: -11 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});
