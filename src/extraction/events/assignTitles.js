@@ -1,6 +1,6 @@
 import { containsJapanese } from '../text/patterns';
 import { containsKey, createTitleKey } from '../titles/compareTitles';
-import { readRowTitle } from '../titles/rowTitle';
+import { isPlace, readRowTitle } from '../titles/rowTitle';
 import { readSentenceTitle } from '../titles/sentenceTitle';
 import { DEADLINE_NAME, DEADLINE_WORD, EVENT_NAME, GENERIC_HEADING } from '../vocabulary';
 import { findContextTitle, isNearHeading, takeTitleFromNextLine } from './contextTitle';
@@ -28,14 +28,10 @@ function isBareDeadline(title) {
 
 function isNoteUnderHeading(mention, rowTitle) {
   const { section, previous, isTableRow } = mention.statement;
-  return (
-    mention.role === 'event' &&
-    section.isEventName &&
-    previous === section.heading &&
-    !isTableRow &&
-    isOnlyMention(mention) &&
-    !EVENT_NAME.test(rowTitle)
-  );
+  if (mention.role !== 'event' || !section.title || isTableRow || EVENT_NAME.test(rowTitle))
+    return false;
+  if (isPlace(rowTitle)) return section.isEventName || previous === section.heading;
+  return section.isEventName && previous === section.heading && isOnlyMention(mention);
 }
 
 function maskDates({ text, dateGroups }) {

@@ -2,6 +2,7 @@ import { readSupplies } from '../supplies/readSupplies';
 import { findTimes, selectStartTime, TIME_RANK } from '../times/findTimes';
 import { NOTIFICATION_WORD, RAIN_WORD } from '../vocabulary';
 import { findOwner } from './findOwner';
+import { TITLE_SOURCE } from './title';
 
 const MAX_TIME_DISTANCE = 2;
 const TIME_PREPOSITION = /から|より|出発|登[校園]|\b(?:at|from|by)\b/;
@@ -31,14 +32,14 @@ function isBetterTime(time, currentTime) {
   );
 }
 
-/** The dates of one 日時 field share the notice's supplies and time. */
+/** Dates that take their title from one heading share its supplies and time. */
 function listSessions(owner) {
-  if (owner.statement.label?.role !== 'date') return [owner];
-  const isSameField = ({ statement, role, titleKey }) =>
-    role === 'event' && statement.label?.role === 'date' && titleKey === owner.titleKey;
-  return owner.statement.section.mentions.filter(
-    (mention) => mention === owner || isSameField(mention),
-  );
+  const isSession = ({ role, title, titleKey, statement }) =>
+    role === 'event' &&
+    titleKey === owner.titleKey &&
+    !statement.isSentence &&
+    title?.source !== TITLE_SOURCE.row;
+  return isSession(owner) ? owner.statement.section.mentions.filter(isSession) : [owner];
 }
 
 /** Gives the supplies and times of undated statements to the mention that they belong to. */
@@ -56,7 +57,13 @@ export function attachDetails(mentions, statements) {
     if (statement.label) ownersByLabel.set(statement.label, owner);
     for (const mention of listSessions(owner)) {
       mention.supplies.push(...supplies);
-      if (time && mention.role === 'event' && isBetterTime(time, mention.time)) mention.time = time;
+      if (
+        time &&
+        mention.role === 'event' &&
+        isBetterTime(time, mention.time) &&
+        (mention === owner || !mention.time)
+      )
+        mention.time = time;
     }
   }
 }

@@ -1,4 +1,4 @@
-import { readRowTitle } from '../titles/rowTitle';
+import { isPlace, readRowTitle } from '../titles/rowTitle';
 import { readSentenceTitle } from '../titles/sentenceTitle';
 import { BOILERPLATE, EVENT_NAME, GENERIC_HEADING } from '../vocabulary';
 import { createTitle, TITLE_SOURCE } from './title';
@@ -62,7 +62,10 @@ export function findContextTitle(mention) {
       findNameInPrecedingSentences(mention) ||
       section.title ||
       findNoticeTitle(section)
-    : findNoticeTitle(section) || findNameInPrecedingSentences(mention) || section.title;
+    : (statement.previous === section.heading && !statement.label && section.title) ||
+      findNoticeTitle(section) ||
+      findNameInPrecedingSentences(mention) ||
+      section.title;
   return createTitle(text, TITLE_SOURCE.context);
 }
 
@@ -73,12 +76,24 @@ export function findContextTitle(mention) {
 export function takeTitleFromNextLine(mention) {
   const { previous, next, section } = mention.statement;
   const hasEventAbove = previous?.isHeading && !previous.isTaken && section.isEventName;
-  if (!next || hasEventAbove || next.label || next.monthHeading || next.dateGroups.length > 0)
+  if (
+    !next ||
+    hasEventAbove ||
+    (next.label && next.label.role !== 'title') ||
+    next.monthHeading ||
+    next.dateGroups.length > 0
+  )
     return null;
   const text = !next.isSentence && !BOILERPLATE.test(next.text) && readRowTitle(next.text);
   const continuesList = previous?.isTaken || section.heading?.isTaken || !section.title;
-  if (!text || GENERIC_HEADING.test(text) || !(continuesList || EVENT_NAME.test(text))) return null;
+  if (
+    !text ||
+    GENERIC_HEADING.test(text) ||
+    !(continuesList || next.label || EVENT_NAME.test(text))
+  )
+    return null;
+  if (isPlace(text) && !section.heading?.isTaken) return null;
   next.isTaken = true;
-  if (next.isHeading) next.section.mentions.unshift(mention);
+  if (next.section !== section) next.section.mentions.unshift(mention);
   return createTitle(text, TITLE_SOURCE.row);
 }

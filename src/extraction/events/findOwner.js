@@ -4,6 +4,7 @@ import {
   createTitleKey,
   haveSameEnding,
 } from '../titles/compareTitles';
+import { readSentenceTitle } from '../titles/sentenceTitle';
 import { CLOSURE } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
@@ -45,6 +46,11 @@ function findEventByName(name, events) {
     findBest(areKeysSimilar) ??
     findBest(haveSameEnding)
   );
+}
+
+function findEventBySubject(sentence, events) {
+  const name = readSentenceTitle(sentence);
+  return name?.isCertain ? findEventByName(name.text, events) : null;
 }
 
 function findPrecedingMention({ section, index, paragraph, marker, label, isSentence }) {
@@ -106,10 +112,15 @@ export function findOwner(statement, titledEvents) {
     ((isSentence || marker === '※') && findEventInText(text, titledEvents)) ||
     preceding ||
     findFollowingMention(statement) ||
-    (section.title && findEventByName(section.title, titledEvents));
+    (section.title && findEventByName(section.title, titledEvents)) ||
+    (isSentence && findEventBySubject(text, titledEvents));
   if (owner) return owner;
 
-  const deadline = section.mentions.find(({ role }) => role === 'deadline');
+  const deadline = section.mentions.find(
+    (mention) =>
+      mention.role === 'deadline' &&
+      (section.title || label || mention.statement.paragraph === paragraph),
+  );
   const isSubsection = !section.title || (label && (statement.isListItem || !section.isEventName));
   const isListForDeadline = statement.isListItem && label.name === '';
   if (deadline && (!isSubsection || isListForDeadline)) return deadline;

@@ -39,7 +39,7 @@ export function isReport({ date, isYearPrinted }, { before, after, statement }, 
     return (
       (context.isIssueDatePrinted && dayOffset < -MAX_STALE_ROW_DAY_COUNT) ||
       /報告/.test(statement.section.heading?.text) ||
-      /\blast (?:week|year)/i.test(before + after)
+      /\blast (?:week|year)|の様子/i.test(before + after)
     );
   return (
     PAST_TENSE.test(before + after) ||

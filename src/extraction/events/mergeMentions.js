@@ -1,7 +1,7 @@
 import { foldText } from '../../utils/text';
 import { removeParentheses } from '../text/brackets';
 import { areKeysSimilar, createTitleKey } from '../titles/compareTitles';
-import { BIRTHDAY_HEADING, EVENT_NAME, OVERNIGHT_EVENT } from '../vocabulary';
+import { BIRTHDAY_HEADING, EVENT_NAME, OVERNIGHT_EVENT, ROUTINE_DAY } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
 const RAIN_DATE_SUFFIXES = { ja: '(予備日)', en: ' (rain date)' };
@@ -31,7 +31,9 @@ function titleRainDates(mentions, language) {
 function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, mentionCount) {
   const isBirthday =
     BIRTHDAY_HEADING.test(statement.section.heading?.text) && !EVENT_NAME.test(title?.text);
-  if (role === 'cancelled' || isBirthday) return false;
+  const isReturnTime = !statement.isSentence && /^解散/.test(statement.label?.name);
+  if (role === 'cancelled' || isBirthday || isReturnTime) return false;
+  if (title && ROUTINE_DAY.test(title.text)) return supplies.length > 0;
   if (isRelative) return supplies.length > 0 || title?.source >= TITLE_SOURCE.sentence;
   if (title || supplies.length > 0) return true;
   // An untitled row of a table or a list is an empty day.

@@ -13,7 +13,7 @@ import {
   takeBodyRows,
 } from './dayGrid';
 import { assignLinesToAnchors, getBoundingBox, getMedian, groupIntoRows } from './geometry';
-import { createHeaderRow, createImpliedLine, createTableRow } from './tableRow';
+import { createHeaderRow, createImpliedLine, createTableRows } from './tableRow';
 
 const MAX_DAY = 31;
 const DAYS_PER_WEEK = 7;
@@ -109,7 +109,7 @@ function createDayRows(week, grid) {
   return week.dates.flatMap((dateLine, index) => {
     if (!dateLine) return [];
     const weekday = /^\d+日?$/.test(dateLine.text) ? getColumnWeekday(index, week, grid) : null;
-    return createTableRow([
+    return createTableRows([
       { role: 'date', lines: [dateLine] },
       { role: 'weekday', lines: weekday === null ? [] : [createImpliedLine(WEEKDAYS[weekday])] },
       ...readDayCells(

@@ -15,6 +15,7 @@ import {
 const MAX_WORD_GAP = 0.9;
 const MAX_DATE_GAP = 4.5;
 const MAX_LABEL_GAP = 10;
+const MAX_STACKED_LABEL_GAP = 20;
 const MAX_WORD_LENGTH = 12;
 const TIME_ONLY =
   /^\d{1,2}[:.時](?:\d\d分?)?(?: ?[ap]m)?(?: ?[~–-] ?(?:\d{1,2}[:.]\d\d(?: ?[ap]m)?)?)?$/i;
@@ -27,7 +28,12 @@ function isBareLabel({ text }) {
 }
 
 function isDateTitle({ text }) {
-  return !isSentence(text) && !MASTHEAD_WORD.test(text) && !BOILERPLATE.test(text);
+  return (
+    !isBareLabel({ text }) &&
+    !isSentence(text) &&
+    !MASTHEAD_WORD.test(text) &&
+    !BOILERPLATE.test(text)
+  );
 }
 
 function belongsToSameLine(line, nextLine) {
@@ -38,7 +44,12 @@ function belongsToSameLine(line, nextLine) {
     return true;
   if (/^(?:\d ?)?\D$|^\d$/.test(line.text)) return nextLine.text.length === 1 || gap < 3;
   if (line.dateCell?.isAlone && !line.dateCell.isBare)
-    return !nextLine.dateCell && isDateTitle(nextLine) && !PLACE.test(nextLine.text);
+    return (
+      !nextLine.dateCell &&
+      !splitMarker(nextLine.text).marker &&
+      isDateTitle(nextLine) &&
+      !PLACE.test(nextLine.text)
+    );
   return (
     Boolean(nextLine.dateCell?.isAlone) &&
     !nextLine.dateCell.isBare &&
@@ -76,8 +87,15 @@ function findValueLine(label, nearbyLines, labels) {
   const [beside] = nearbyLines
     .filter((line) => line.left >= label.right && Math.abs(getOffset(line)) < 0.8 * height)
     .sort((first, second) => first.left - second.left);
-  if (!beside || labels.has(beside) || beside.left - label.right > MAX_LABEL_GAP * height)
+  if (!beside || labels.has(beside) || beside.left - label.right > MAX_STACKED_LABEL_GAP * height)
     return null;
+  const isStacked = nearbyLines.some(
+    (line) =>
+      labels.has(line) &&
+      Math.abs(line.left - label.left) < height &&
+      Math.abs(getOffset(line)) < 3 * height,
+  );
+  if (!isStacked && beside.left - label.right > MAX_LABEL_GAP * height) return null;
   const headsLineBelow = nearbyLines.some(
     (line) =>
       !labels.has(line) &&

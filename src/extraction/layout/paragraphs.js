@@ -12,10 +12,12 @@ const pattern = compilePattern();
 const SENTENCE_END = pattern`(?:[。!?♪]|(?<!\b${MONTHS}|\b${WEEKDAYS})\.|:|ます|ください|です)[)」"]?$`;
 const OPEN_END = pattern`(?:[、,~&]|\d[月年]|\b(?:${FUNCTION_WORDS}|${WEEKDAYS})|[^ぁ-ゖ][をがはにので]|までに)$`;
 const DEPENDENT_START =
-  /^(?:[、。ーっゃゅょァィゥェォッャュョん)」を]|\([日月火水木金土]\)|[日月][(\d]|まで|[にはがので][、一-鿿])/;
+  /^(?:[、。ーっゃゅょァィゥェォッャュョん)」を]|\([日月火水木金土]\)|[日月][(\d]|まで|[ぁ-ゖ]{1,2}。|[にはがので][、一-鿿])/;
 const PROSE_WORD = pattern`[、。,]|[^ぁ-ゖ][をがは]|\b${FUNCTION_WORDS}\b.*\b${FUNCTION_WORDS}\b`;
 const SENTENCE_START =
   /^(?:Please|We|The|This|Students|Children|Bring|Wear|If|All|Our|Your?) [a-z]/;
+const UNFINISHED_CLAUSE = /(?:[ぁ-ゖ)後]、|。)[^、。]*[ぁ-ゖ][^、。]{0,4}$/;
+const JAPANESE_CLAUSE = /[^ぁ-ゖ][はを].+[にへをで]/;
 const SALUTATION =
   /^(?:dear|hello|hi|kia ora|good \w+|yours|sincerely|(?:\w+ )?(?:regards|wishes|thanks))\b[^.!,]{0,40},$/i;
 const MIN_FULL_LINE_WIDTH = 28;
@@ -110,6 +112,14 @@ function isWrapped(rows, index, paragraph) {
     return true;
   if (splitsSupplyName(text, nextText)) return true;
   if (SENTENCE_START.test(nextText)) return false;
+  if (
+    UNFINISHED_CLAUSE.test(text) &&
+    !parseLabel(splitMarker(paragraph.text).body) &&
+    !isSentence(text.slice(-6)) &&
+    (isSentence(nextText) || /[、]/.test(nextText)) &&
+    !nextLine.dateCell
+  )
+    return true;
   const isRunningText =
     paragraph.lines[0].dateCell ||
     isSentence(paragraph.text) ||
@@ -119,7 +129,12 @@ function isWrapped(rows, index, paragraph) {
   if (/^[a-z]/.test(nextText)) return PROSE_WORD.test(paragraph.text) || !isKnownSupply(text);
   const { body } = splitMarker(paragraph.text);
   if (parseLabel(body)?.role === 'supplies')
-    return !nextLine.dateCell && !endsListItem(text, nextText) && !isSentence(nextText);
+    return (
+      !nextLine.dateCell &&
+      !endsListItem(text, nextText) &&
+      !isSentence(nextText) &&
+      !JAPANESE_CLAUSE.test(nextText)
+    );
   if (nextLine.dateCell || paragraph.lines[0].dateCell || parseLabel(body))
     return isSentence(text) || (/[^ぁ-ゖ][をがは]/.test(text) && isSentence(nextText));
   return (

@@ -18,7 +18,7 @@ import {
   overlapsHorizontally,
 } from './geometry';
 import { assignColumnRoles } from './tableColumns';
-import { createHeaderRow, createImpliedLine, createTableRow } from './tableRow';
+import { createHeaderRow, createImpliedLine, createTableRows } from './tableRow';
 
 const MAX_HEADER_DISTANCE_RATIO = 4;
 const MAX_LINE_PITCH_RATIO = 1.45;
@@ -124,8 +124,8 @@ function readTable(dateColumn, lines, otherAnchors) {
   const cellsByColumn = columns.map(({ role, items }) =>
     (role === 'month' ? assignMonths : assignLinesToAnchors)(items, anchors),
   );
-  const rows = anchors.map((_, rowIndex) =>
-    createTableRow(
+  const rows = anchors.flatMap((_, rowIndex) =>
+    createTableRows(
       columns.map(({ role }, columnIndex) => ({
         role,
         lines: cellsByColumn[columnIndex][rowIndex],

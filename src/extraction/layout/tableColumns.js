@@ -8,6 +8,7 @@ import { AUDIENCE, LESSON, PLACE } from '../vocabulary';
 import { findNearest, getCenterX, getCenterY } from './geometry';
 
 const MAX_TITLE_DISTANCE_RATIO = 14;
+const MAX_BULLET_DISTANCE_RATIO = 4;
 const MAX_MONTH_CELL_LENGTH = 9;
 
 function isMostly(lines, predicate) {
@@ -73,18 +74,32 @@ function isAlignedWithRows({ items }, { anchors }, lineHeight) {
   return alignedCount >= Math.min(items.length / 2, anchors.length);
 }
 
+/** Without a header, a column of labels, prose or distant bullets is other text beside the dates. */
+function canHoldTitles(column, { edgeColumn, lineHeight }, isRightSide) {
+  const { items } = column;
+  if (!isRightSide) return !items.some(({ text }) => isSentence(text));
+  const isDistant = getDistance(column, edgeColumn) > MAX_BULLET_DISTANCE_RATIO * lineHeight;
+  return !(
+    isDistant && isMostly(items, ({ text }) => splitMarker(text).marker || isSentence(text))
+  );
+}
+
 function inferRole(column, table, { isRightSide, isBeforeKnownHeader }) {
   const { dateColumn, lineHeight, hasTitle, edgeColumn } = table;
   const contentRole = inferRoleFromContent(column);
   const headerRole = getColumnHeaderRole(column);
   if (contentRole === 'weekday' || contentRole === 'month') return contentRole;
+  // A table may give each grade its own column of events.
+  const isGradeColumn =
+    column.header && AUDIENCE.test(column.header.text) && !/^\d$/.test(column.header.text);
+  if (isGradeColumn) return contentRole || table.hasTitleHeader ? 'other' : 'title';
   if (headerRole) return headerRole === 'date' ? 'time' : headerRole;
   if (isBeforeKnownHeader && hasTitle) return 'other';
   const isNear = getDistance(column, edgeColumn) < MAX_TITLE_DISTANCE_RATIO * lineHeight;
   if (!isNear || !isAlignedWithRows(column, dateColumn, lineHeight)) return null;
+  if (!isRightSide && isMostly(column.items, ({ text }) => parseLabel(text))) return null;
   if (contentRole) return contentRole === 'time' && column.header ? 'other' : contentRole;
-  if (!hasTitle)
-    return isRightSide || !column.items.some(({ text }) => isSentence(text)) ? 'title' : null;
+  if (!hasTitle) return canHoldTitles(column, table, isRightSide) ? 'title' : null;
   const isSupplyColumn = isMostly(
     column.items,
     ({ text }) => parseLabel(text)?.value || isSupplyList(text),
@@ -121,7 +136,12 @@ export function assignColumnRoles({
     ({ header, items }) =>
       header && getHeaderRole(header.text) === 'title' && !otherAnchors.has(items[0]),
   );
-  const table = { dateColumn, lineHeight, hasTitle: hasOwnTitles || hasTitleHeader };
+  const table = {
+    dateColumn,
+    lineHeight,
+    hasTitleHeader,
+    hasTitle: hasOwnTitles || hasTitleHeader,
+  };
   const columns = [];
   for (const isRightSide of [true, false]) {
     const side = sideColumns.filter(
@@ -143,5 +163,5 @@ export function assignColumnRoles({
       table.edgeColumn = column;
     }
   }
-  return isNumberColumn && !table.hasTitle ? [] : columns;
+  return table.hasTitle || (!isNumberColumn && columns.some(({ header }) => header)) ? columns : [];
 }

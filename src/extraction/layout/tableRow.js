@@ -52,12 +52,7 @@ function joinCellLines({ lines, role }) {
     );
 }
 
-/**
- * Rewrites a table row as one line of text that starts with its date, so that later stages read
- * tables and schedule lists alike. Each cell is `{ role, lines }`; a role outside ROLE_ORDER, such
- * as a dismissal time, is left out of the text.
- */
-export function createTableRow(cells) {
+function createRow(cells) {
   const filledCells = cells.filter(({ lines }) => lines.length > 0);
   const keptCells = ROLE_ORDER.flatMap((role) => filledCells.filter((cell) => cell.role === role));
   const text = keptCells
@@ -80,6 +75,22 @@ export function createTableRow(cells) {
     frame: uniteFrames(sourceCells.flatMap(({ lines }) => lines)),
     isTableRow: true,
   };
+}
+
+/**
+ * Rewrites a table row as a line of text that starts with its date, so that later stages read
+ * tables and schedule lists alike. Each cell is `{ role, lines }`; a role outside ROLE_ORDER, such
+ * as a dismissal time, is left out of the text.
+ */
+export function createTableRows(cells) {
+  const row = createRow(cells);
+  const titleCells = cells.filter(({ role, lines }) => role === 'title' && lines.length > 0);
+  if (titleCells.length < 2) return [row];
+  // Each title cell, such as one grade's column, is an event of its own.
+  return titleCells.map((titleCell, index) => ({
+    ...createRow(cells.filter((cell) => cell === titleCell || !titleCells.includes(cell))),
+    printedText: index === 0 ? row.printedText : '',
+  }));
 }
 
 /** Returns a line that the table implies but does not print in the row, such as its month. */

@@ -2,7 +2,7 @@
 import { getHeaderRole } from '../text/labels';
 import { normalizeText } from '../text/normalizeText';
 import { markDateCells } from './dateCells';
-import { createHeaderRow, createTableRow } from './tableRow';
+import { createHeaderRow, createTableRows } from './tableRow';
 
 const CELL_SEPARATORS = [/\t|[|｜│]/, /[ \u00A0]{2,}|\u3000+/, /\s+/];
 const RULE_LINE = /^[\s|:=_─━-]*$/;
@@ -70,7 +70,7 @@ function readTableLine(rawText, { roles, separator }) {
     cells.some(({ role, lines: [line] }) => role === 'date' && line?.dateCell);
   const hasTitle = (cells) =>
     cells.every(({ role, lines: [line] }) => role !== 'weekday' || !line || line.text.length <= 9);
-  return hasDate(rows[0]) && hasTitle(rows[0]) ? rows.map(createTableRow) : null;
+  return hasDate(rows[0]) && hasTitle(rows[0]) ? rows.flatMap(createTableRows) : null;
 }
 
 /** Reads the labelled rows below a row of dates. Returns `{ rows, lineCount }`. */
@@ -86,7 +86,7 @@ function readTimetable(rawTexts, { dayCells, separator }) {
     if (isComplete && role !== 'date')
       cellsByDay.forEach((cells, index) => cells.push(toCell(role, lines[index + 1])));
   }
-  return { rows: cellsByDay.map(createTableRow), lineCount };
+  return { rows: cellsByDay.flatMap(createTableRows), lineCount };
 }
 
 export function readTextRows(text) {

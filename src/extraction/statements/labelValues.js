@@ -1,5 +1,5 @@
 import { isBareGroup } from '../dates/findDateGroups';
-import { isKnownSupply, isSupplyList } from '../supplies/splitSupplyList';
+import { isKnownSupply, isSupplyList, splitSupplyList } from '../supplies/splitSupplyList';
 import { BOILERPLATE, EVENT_NAME, NOTICE_SUFFIX, RAIN_WORD } from '../vocabulary';
 import { hasHeadingCue } from './headings';
 
@@ -66,8 +66,8 @@ export function markLabelValues(statements) {
   statements.forEach((statement, index) => {
     const previous = statements[index - 1];
     if (list && continuesSupplyList(statement, list, statements[index + 1])) {
-      if (list.isEmpty) list.itemMarker = getMarkerKind(statement.marker);
-      list.isEmpty = false;
+      if (list.isEmpty && splitSupplyList(statement.text).length > 0)
+        Object.assign(list, { isEmpty: false, itemMarker: getMarkerKind(statement.marker) });
       Object.assign(statement, {
         label: list.label,
         dateGroups: [],

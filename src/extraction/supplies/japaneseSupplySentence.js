@@ -26,7 +26,9 @@ const ABSTRACT_NOUN =
 function readItemsBefore(text, maskedText, start, end) {
   const lastClauseEnd = findMatches(CLAUSE_END, maskedText.slice(start, end)).at(-1);
   const listStart = start + (lastClauseEnd ? getMatchEnd(lastClauseEnd) : 0);
-  return splitSupplyList(text.slice(listStart, end).replace(/^いつもの/, ''));
+  return splitSupplyList(
+    text.slice(listStart, end).replace(/^(?:いつもの|[^、]{1,8}に(?:する|使う|使った))/, ''),
+  );
 }
 
 /** Reads the things that a sentence asks for. In `sentence`, U+E001 stands for each date. */

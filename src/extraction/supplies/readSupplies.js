@@ -6,7 +6,7 @@ import { readJapaneseSupplies } from './japaneseSupplySentence';
 import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
 
 const REQUEST_HINT =
-  /[持用準忘必使配]|も[たっち]|bring|pack|send|need|require|BYO|come|ha[sv]|provide|forget|remember/i;
+  /[持用準忘必使配]|も[たっち]|bring|pack|send|need|require|BYO|come|with|ha[sv]|provide|forget|remember/i;
 const LIST_ENDING = /(?:を?ご?持参|です|[にと]なります)$/;
 const PARENTHESIZED = /\(([^()]+)\)/g;
 
@@ -44,7 +44,7 @@ export function readSupplies(text, statement) {
       ? requestedItems
       : splitSupplyList(listText.replace(/^.*\uE001[^:]{0,3}:|\uE001/g, ''));
   }
-  if (statement.isHeading) return [];
+  if (statement.isHeading || (statement.isTaken && !/\(/.test(text))) return [];
   const requestedItems = readRequest(text, statement.next?.text);
   if (requestedItems.length > 0 || isSentence || label) return requestedItems;
   if (dateGroups.length > 0) return readRowSupplies(text);

@@ -8,21 +8,24 @@ import { BULLETS } from '../text/labels';
 import { compilePattern, containsJapanese, HIRAGANA, JAPANESE } from '../text/patterns';
 import { isSentence } from '../text/sentences';
 import { EMPTY_VALUE, SUPPLY_NAME } from '../vocabulary';
-import { NEGATIONS } from '../vocabulary/ja/supplies';
+import { CHECKLIST_HEADERS, NEGATIONS, SUPPLY_NOUNS } from '../vocabulary/ja/supplies';
 
 const pattern = compilePattern('g');
 
 const SEPARATOR = pattern`[、;\t${BULLETS}]|,(?!\d{3})|(?<!\d)/(?!\d)|\(\d{1,2}\)|(?<=^|\s)\d{1,2}[.)](?!\d)|(?<=[${JAPANESE}])\.`;
 const JAPANESE_CONJUNCTION = pattern`
-  (?<=[^${HIRAGANA}\s])と(?![うきしもこ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|及び|および|に加えて?|のほかに?`;
+  (?<=[^${HIRAGANA}\s])と(?![うきしもこ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|(?<=${SUPPLY_NOUNS})と(?=${SUPPLY_NOUNS})|(?<=[^${HIRAGANA}\s])や(?=\S{2})|及び|および|に加えて?|のほかに?`;
 const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
   /^(?:(?:and|or|also|just|only|either) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
-const TRAILING_WORDS = /(?:など|等|です|\betc)?[\s.!。:]*$/;
+const TRAILING_WORDS = /(?:など|等|です|の[2-9]点|\betc)?[\s.!。:]*$/;
 const NEGATED_ITEM = compilePattern(
   'i',
 )`${NEGATIONS}|\bnot (?:needed|required|allowed)|\bprovided\b|^no\b`;
+const TIME_OR_HEADER = compilePattern(
+  'i',
+)`^(?:[\d:.]+ ?[ap]m|${CHECKLIST_HEADERS}|items?|quantity|qty|packed|tick)$`;
 const MAX_KNOWN_ITEM_LENGTH = 30;
 
 export function isKnownSupply(text) {
@@ -59,7 +62,10 @@ export function splitSupplyList(text) {
     .flatMap((part) => splitAtSpaces(part, parts.length > 1))
     .map(cleanItem)
     .filter(
-      (item) => /[^\s\d()~:×–ー-]|[$£]\d/.test(removeParentheses(item)) && !EMPTY_VALUE.test(item),
+      (item) =>
+        /[^\s\d()~:×–ー-]|[$£]\d/.test(removeParentheses(item)) &&
+        !EMPTY_VALUE.test(item) &&
+        !TIME_OR_HEADER.test(item),
     );
 }
 

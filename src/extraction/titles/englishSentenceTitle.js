@@ -88,6 +88,8 @@ export function listEnglishNames(sentence, isDeadline) {
   );
   const pair = isDeadline && DEADLINE_PAIR.exec(text);
   if (pair) names.push({ text: pair[0], score: 4.5 });
+  const action = isDeadline && /\b(?:deadline|last day) to (?:sign up|\w+)/i.exec(text);
+  if (action) names.push({ text: action[0], score: 3.5 });
   const visit = !isDeadline && VISIT.exec(text);
   if (visit) names.push({ text: `Visit to ${visit[1]}`, score: 4 });
   const closure =

@@ -75,7 +75,8 @@ function joinPhrases(phrases) {
       phrase.start - previous.start - previous.text.length,
     );
     const isEvent = EVENT_ENDING.test(phrase.text);
-    const verbalNoun = /^[をへ]$/.test(particle) && VERBAL_NOUN.exec(phrase.text)?.[1];
+    const verbalNoun =
+      /^[をへ](?:、?\uE001に、?)?$/.test(particle) && VERBAL_NOUN.exec(phrase.text)?.[1];
     if (verbalNoun)
       joined.push({ ...previous, text: previous.text + verbalNoun, following: 'を行' });
     else if (particle === 'と' && isEvent && EVENT_ENDING.test(previous.text))
@@ -91,6 +92,8 @@ function joinPhrases(phrases) {
 
 function scoreEventPhrase(name, { text, following }) {
   const isEventNoun = EVENT_ENDING.test(name);
+  // A reason names the event only when nothing else does.
+  if (following.startsWith('のため')) return isEventNoun ? 1.5 : 0;
   if (!isEventNoun && (PLACE.test(name) || AUDIENCE.test(name))) return 0;
   const predicateScore = EVENT_PREDICATE.test(following) ? 2 : scoreObject(name, following);
   return (
@@ -100,6 +103,7 @@ function scoreEventPhrase(name, { text, following }) {
 
 function scoreDeadlinePhrase(name, { text, following }) {
   if (SUBJECT.test(name)) return 1;
+  if (/^[はを]、?\uE001まで/.test(following) && !DEADLINE_ENDING.test(name)) return 2.5;
   if (APPLICANT.test(text + following) && !/^(?:ご?希望|参加|出席)/.test(name)) return 2.5;
   if (
     /^[でに]/.test(following) &&

@@ -15,7 +15,7 @@ const TIME_CUE = `(?:${ja.MEETING_WORDS}|${ja.RECEPTION_WORDS}|${ja.END_WORDS}|�
 const WORDS_BEFORE_TIME = pattern`(?:,? ?\b(?:(?:starts?|starting|begins?|meet|from|at|by|between) )+|(?<=^|[\s(、])${TIME_CUE}[ :]?)$`;
 const WORDS_AFTER_TIME = pattern`^(?:頃|ごろ|から|より|まで|[~ ])*(?:\S{0,6}${TIME_CUE}(?=$|[\s)、]))?`;
 const FILLER = pattern`
-  ^(?:まで|までに|から|より|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|第?\d[回日]目?|午[前後]の部|通常.{0,4}|(?:day|session) \d|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
+  ^(?:まで.*|から|より|[にはを] .*|解散|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|第?\d[回日]目?|午[前後]の部|(?:day|session) \d|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
 const TRAILING_WORDS = /(?: (?:on|by|from|at|is|are)| (?:in|at) the [a-z ]+|まで|は)$/;
 const SCHOOL_NAME = /^\w+(?: \w+)? (?:elementary|primary|academy)(?: school)?$/i;
 const MAX_JAPANESE_TITLE_LENGTH = 18;
@@ -46,13 +46,16 @@ function dropTrailingNotes(field) {
   return (noteIndex < 0 ? words : words.slice(0, noteIndex)).join(' ');
 }
 
+export function isPlace(text) {
+  return PLACE.test(removeParentheses(text)) && !EVENT_NAME.test(text);
+}
+
 function isTitleField(field) {
   return (
     !FILLER.test(field) &&
     !SCHOOL_NAME.test(field) &&
     !isSentence(field) &&
-    !(EMPTY_VALUE.test(field) && !/^no /i.test(field)) &&
-    (!PLACE.test(removeParentheses(field)) || EVENT_NAME.test(field))
+    !(EMPTY_VALUE.test(field) && !/^no /i.test(field))
   );
 }
 
@@ -63,12 +66,14 @@ export function readRowTitle(rowText) {
   const fields = splitOutsideBrackets(replaceTimesWithTabs(text), FIELD_SEPARATOR)
     .map((field) => cleanTitle(dropTrailingNotes(field)).replace(TRAILING_WORDS, ''))
     .filter(isTitleField);
-  const [first, second] = fields;
-  if (!first) return null;
+  const [first, second] = fields.filter((field) => !isPlace(field));
+  // A place alone, as in "May 20 Library", is the last resort.
+  if (!first) return fields[0] ?? null;
   if (AUDIENCE.test(first)) return second ? `${first} ${second}` : null;
   const isSecondEvent =
     second &&
     containsJapanese(second) &&
+    second !== first &&
     EVENT_NAME.test(second) &&
     first.length + second.length < MAX_JOINED_TITLE_LENGTH;
   return isSecondEvent ? `${first}・${second}` : first;

@@ -5,7 +5,7 @@ import { listJapaneseNames } from './japaneseSentenceTitle';
 
 // A common noun, such as "fundraiser", says less than the heading above it.
 const GENERIC_NAME =
-  /^[a-z][a-z' -]*$|^[A-Z][a-z]+ class$|^(?:お?休み|イベント|会|式|大会|教室|体験|見学|検査|検診|健診|作業|販売|振替日?)$/;
+  /^[a-z][a-z' -]*$|^[A-Z][a-z]+ class$|^School closed$|^(?:お?休み|イベント|会|式|大会|教室|体験|見学|検査|検診|健診|作業|販売|振替日?)$/;
 // These only refer back to an event that was named earlier.
 const BARE_NAME =
   /^(?:trip|visit|excursion|event|session|meeting|program(?:me)?|workshop|camp|show|performance|party|標記の?.*|本?会|イベント|式|見学|体験|作業|検査)$/i;

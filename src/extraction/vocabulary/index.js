@@ -34,6 +34,8 @@ export const LESSON = pattern`^${jaEvents.SUBJECTS}$`;
 export const OVERNIGHT_EVENT =
   /泊|旅行|合宿|林間|臨海|キャンプ|移動教室|\b(?:camp|residential|overnight)\b/i;
 export const CLOSURE = /(?:お休み|休[業校園所]日?|代休|休日)$|\b(?:no school|closed)\b/i;
+export const ROUTINE_DAY =
+  /^(?:(?:通常|平常)(?:授業|日課|保育|どおり)|(?:regular|normal) (?:classes|day|school.*))$/i;
 export const AUDIENCE = pattern`^(?:${jaEvents.AUDIENCES}(?:のみ|対象)?|${enEvents.AUDIENCES}(?: only)?)$`;
 export const PLACE = pattern`
   ${jaEvents.PLACE_NOUNS}$|^(?:(?:in|at) )?(?:the )?(?:school |main |sports )?${enEvents.PLACE_NOUNS}$`;

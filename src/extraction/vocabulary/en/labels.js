@@ -1,3 +1,4 @@
+import { AUDIENCES } from './events';
 import { anyOf } from '../../text/patterns';
 
 /** Labels of a notice's fields and headers of a table's columns, by the role of their value. */
@@ -13,7 +14,7 @@ export const LABELS = {
   time: anyOf`(?:start |meeting |arrival |departure )?times?|depart(?:ure|s|ing)?|meet|arrive|leaving`,
   title: anyOf`events?|what|activity|re|subject|excursion|trip`,
   other: anyOf`
-    where|venue|location|place|destination|who|cost|price|fee|tickets|wear|what to wear|dress(?: code)?|uniform
+    where|venue|location|place|destination|who|cost(?: per \w+)?|price|fee|tickets|wear|what to wear|dress(?: code)?|uniform
     clothing|transport(?:ation)?|travel|contact|return(?:ing| time)?|pick[- ]?up|dismissal|why|(?:please )?leave at home|(?:what )?not to bring|(?:please )?do not (?:bring|pack|send)|notes?|lunch|homework
   `,
 };
@@ -26,7 +27,7 @@ export const COLUMN_HEADERS = {
   title: anyOf`(?:special |school )?(?:events?|activit(?:y|ies))|what's (?:on|happening)|happening|description|special|occasion`,
   supplies: anyOf`remember|don't forget|needs?|wear ?(?:/|or|and) ?bring`,
   notes: anyOf`notes?|details|reminders?|information|info|comments`,
-  other: anyOf`week|wk|years?(?: groups?)?|grades?|class(?:es)?|group|staff|teacher`,
+  other: anyOf`week|wk|years?(?: groups?)?|grades?|class(?:es)?|group|staff|teacher|${AUDIENCES}`,
 };
 
 /** Headings that name no event. */
@@ -42,7 +43,7 @@ export const WEEK_HEADINGS = anyOf`\bweek (?:of|beginning|commencing|ahead|at a 
 
 /** Lines of a letterhead or a closing. */
 export const BOILERPLATE = anyOf`
-  ^(?:dear|hello|hi|yours|sincerely|(?:kind|warm|best) (?:regards|wishes)|regards|with (?:best|thanks)|many thanks|signed|signature|mrs?|ms|miss|dr)\b
+  ^(?:good (?:morning|afternoon|evening)|kia ora|dear|hello|hi|yours|sincerely|(?:kind|warm|best) (?:regards|wishes)|regards|with (?:best|thanks)|many thanks|signed|signature|mrs?|ms|miss|dr)\b
   (?:primary|elementary|junior|infant|middle|high|public|community|grammar|nursery) school$|\b(?:academy|elementary|primary|preschool|college)$
   \b(?:head ?teacher|principal|tel|ph|telephone|phone|fax|our ref)\b|@\w|www\.|^page \d|\b(?:road|street|lane|avenue)$
 `;

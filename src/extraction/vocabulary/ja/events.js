@@ -25,7 +25,7 @@ export const DEADLINE_VERBS = anyOf`提出|返却|申し?込|納入|納め|お�
 /** Follows the name of an event in a sentence. */
 export const EVENT_PREDICATES = anyOf`
   [をがはも]、?(?:行[いわうっ]|おこな|実施|開催|予定|計画|企画|開[きかく]|あり|ござい|控え|始[まめ]|はじ[まめ]|開始|スタート|します|いたします|催)
-  [にへ](?:行|出かけ|でかけ|参加)|です|とな[りっ]|とし|にな[りっ]|のため
+  [にへ](?:行|出かけ|でかけ|参加)|です|とな[りっ]|とし|にな[りっ]
 `;
 
 /** Noun phrases that never name an event. */

@@ -21,8 +21,8 @@ export const BRING_VERBS = anyOf`
 /** May stand between the things to bring and the verb. */
 export const BRING_ADVERBS = anyOf`
   必ず|かならず|毎日|各自で?|忘れずに?|わすれずに?|当日|お子さ[んま]に|お子様に|学校[にへ]|園[にへ]|ご?家庭(?:で|から)|家から|一緒に|多めに|全員|あわせて|併せて
-  [^を、]{1,10}に入れて|記名(?:して|の上|のうえ)|名前を書いて|[\d一二三]+[枚本個こつ輪着足組](?:ずつ|ほど|程度)?|までに
-  \uE001(?:の朝|中)?(?:まで)?に?は?|よく洗って|洗って|(?:週明け|休み明け|翌日|朝)に
+  [^を、]{1,10}(?:れて|って|して|んで|いて)|記名(?:の上|のうえ)|名前を書いて|[\d一二三]+[枚本個こつ輪着足組](?:ずつ|ほど|程度)?|までに
+  \uE001(?:の朝|中)?(?:まで)?に?は?|(?:週明け|休み明け|翌日|朝)に
 `;
 
 export const NEGATIONS = anyOf`
@@ -31,3 +31,6 @@ export const NEGATIONS = anyOf`
 `;
 
 export const EMPTY_VALUES = anyOf`(?:特に|とくに)?(?:なし|無し|ありません)|同上|[下左右上]記.*|別紙.*|裏面.*|次の.*|以下.*|しおり参照|など|等|未定`;
+
+/** Column headers of a packing list. */
+export const CHECKLIST_HEADERS = anyOf`品名|品目|品物|物品|数量?|個数|チェック欄?|確認欄?|No`;
