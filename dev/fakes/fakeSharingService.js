@@ -11,7 +11,7 @@ const cloneJson = (value) => JSON.parse(JSON.stringify(value));
 
 /**
  * Returns an in-memory sharing provider. Each `createDevice()` is a SharingService that also has
- * `setMode(mode)` and `getMode()`, for one of FAKE_SHARING_MODES.
+ * `modes`, `setMode(mode)` and `getMode()`, and `openInvitationLink(url)` for a tapped iCloud link.
  */
 export function createFakeSharingBackend({ pageSize = 100, slowDelayMs = 4000 } = {}) {
   const invitations = [];
@@ -21,6 +21,7 @@ export function createFakeSharingBackend({ pageSize = 100, slowDelayMs = 4000 } 
   function createDevice() {
     let mode = 'ok';
     let credentials = null;
+    const invitationListeners = new Set();
 
     function simulateRequest(handleRequest) {
       return async (...args) => {
@@ -51,7 +52,8 @@ export function createFakeSharingBackend({ pageSize = 100, slowDelayMs = 4000 } 
         joinShare(newShare, 'owner', displayName);
       }
       const share = getShare('owner');
-      const code = createId();
+      // Invitation codes have no 0 or 1.
+      const code = createId().replaceAll('0', 'A').replaceAll('1', 'B');
       const url = INVITATION_URL_PREFIX + code;
       invitations.push({ share, code, url, isUsed: false });
       return { shareId: share.id, code, url, expiresAt: null };
@@ -130,6 +132,12 @@ export function createFakeSharingBackend({ pageSize = 100, slowDelayMs = 4000 } 
       async clearCredentials() {
         credentials = null;
       },
+      addInvitationListener(listener) {
+        invitationListeners.add(listener);
+        return () => invitationListeners.delete(listener);
+      },
+      openInvitationLink: (url) => invitationListeners.forEach((listener) => listener({ url })),
+      modes: FAKE_SHARING_MODES,
       getMode: () => mode,
       setMode(nextMode) {
         mode = nextMode;

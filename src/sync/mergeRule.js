@@ -8,8 +8,11 @@ export function isNewerVersion(candidate, current) {
   return candidate.revisionId > current.revisionId;
 }
 
-/** Returns the `updatedAt` of a local edit: later than `previousUpdatedAt`, even on a slow clock. */
-export function createUpdatedAt(previousUpdatedAt) {
+/**
+ * Returns the `updatedAt` of a local edit made at `editTime`, in epoch milliseconds: later than
+ * `previousUpdatedAt`, even on a slow clock.
+ */
+export function createUpdatedAt(previousUpdatedAt, editTime = Date.now()) {
   const earliestTime = previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : 0;
-  return new Date(Math.max(Date.now(), earliestTime)).toISOString();
+  return new Date(Math.max(editTime, earliestTime)).toISOString();
 }
