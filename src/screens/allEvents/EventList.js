@@ -38,7 +38,7 @@ export default function EventList({ query, showsPast, onShowNewsletters }) {
     () => groupByMonth(events, today, showsPast),
     [events, today, showsPast],
   );
-  const emptyKey = `allEvents.empty.${showsPast ? 'past' : 'upcoming'}${query ? 'Search' : ''}`;
+  const emptyKey = `allEvents.empty.${showsPast ? 'past' : 'upcoming'}.${query ? 'search' : 'list'}`;
 
   return (
     <SectionList
