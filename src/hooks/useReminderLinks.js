@@ -8,7 +8,9 @@ export function useReminderLinks() {
 
   useEffect(
     () =>
-      reminders.addTapListener((eventId) => router.push(`/events/${encodeURIComponent(eventId)}`)),
+      reminders.addTapListener((eventId) =>
+        router.navigate(`/events/${encodeURIComponent(eventId)}`),
+      ),
     [reminders],
   );
 }

@@ -40,6 +40,12 @@ function scheduleReminder({ id, eventId, triggerAt, title, body }) {
   });
 }
 
+/** Waits for every call before it reports a failure, so none overlaps the next schedule. */
+async function settleAll(promises) {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+}
+
 /** The Reminders service, on local notifications. */
 export function createNotificationReminders() {
   // Not persisted, so each launch sets every alarm once: a force stop on Android cancels the
@@ -55,12 +61,6 @@ export function createNotificationReminders() {
   async function cancelReminder(id) {
     await Notifications.cancelScheduledNotificationAsync(id);
     fingerprintsById.delete(id);
-  }
-
-  /** Waits for every call before it reports a failure, so none overlaps the next schedule. */
-  async function settleAll(promises) {
-    await Promise.allSettled(promises);
-    await Promise.all(promises);
   }
 
   return {
@@ -101,7 +101,8 @@ export function createNotificationReminders() {
     addTapListener(listener) {
       function handleResponse(response) {
         Notifications.clearLastNotificationResponse();
-        listener(response.notification.request.content.data.eventId);
+        const eventId = response.notification.request.content.data?.eventId;
+        if (eventId) listener(eventId);
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();
