@@ -3,7 +3,7 @@ import { i18n } from '../i18n';
 import { formatRelativeDay } from '../i18n/format';
 import { addDays, getMonth } from '../utils/dates';
 import { SNAPSHOT_EVENT_COUNT } from './buildWidgetSnapshot';
-import { APP_URL, formatWidgetEvent, isAllPacked } from './formatWidgetEvent';
+import { formatWidgetEvent, isAllPacked } from './formatWidgetEvent';
 
 // Widget props are finished strings, because an iOS layout can't translate or format. They hold
 // no null, which UserDefaults can't store.
@@ -26,7 +26,7 @@ function getVisibleEvents(snapshot, today) {
 }
 
 function buildProps(t, items, message, hint) {
-  return { items, message, hint, appName: t('common.appName'), url: APP_URL, themes: THEMES };
+  return { items, message, hint, appName: t('common.appName'), themes: THEMES };
 }
 
 /**

@@ -4,8 +4,6 @@ import { i18n } from '../i18n';
 import { formatDate, formatList, formatTime } from '../i18n/format';
 import { getDayOfMonth } from '../utils/dates';
 
-export const APP_URL = 'motta://';
-
 export const isAllPacked = (event) => event.totalCount > 0 && event.remainingCount === 0;
 
 function formatPacking(t, event) {
@@ -48,7 +46,7 @@ export const formatWidgetEvent = weakMapMemoize((event, language) => {
   return {
     ...dates,
     ...packing,
-    url: `${APP_URL}events/${encodeURIComponent(event.id)}`,
+    url: `motta://events/${encodeURIComponent(event.id)}`,
     title: event.title,
     childName: event.childName ?? '',
     colors: { light, dark },

@@ -21,6 +21,7 @@ export default function MessageCard({ message, hint, width, height, theme, style
       style={{
         ...style,
         ...styles.card,
+        paddingHorizontal: isWide ? 14 : 2,
         flexDirection: isWide ? 'row' : 'column',
         backgroundColor: theme.surface,
       }}
@@ -55,7 +56,7 @@ export default function MessageCard({ message, hint, width, height, theme, style
 }
 
 const styles = {
-  card: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 14 },
+  card: { alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1, width: 0, marginLeft: 14 },
   hint: { marginTop: 4 },
   caption: { marginTop: 6, textAlign: 'center' },

@@ -31,7 +31,12 @@ export default function NextEventCard({ item, width, height, fontScale, scheme, 
           <WidgetText text={item.relativeDay} size={13} color={colors.text} />
         </FlexWidget>
         {width / fontScale >= MIN_WIDTH_FOR_DATE && (
-          <WidgetText text={item.shortDate} size={11} color={theme.textSecondary} />
+          <WidgetText
+            text={item.shortDate}
+            size={11}
+            color={theme.textSecondary}
+            style={styles.date}
+          />
         )}
       </FlexWidget>
       <WidgetText
@@ -62,6 +67,7 @@ const styles = {
   card: { paddingHorizontal: 14, paddingVertical: VERTICAL_PADDING },
   line: { width: 'match_parent', flexDirection: 'row', alignItems: 'center' },
   remainingWidth: { flex: 1, width: 0 },
+  date: { marginLeft: 4 },
   dot: { width: 8, height: 8, marginRight: 4, borderRadius: 4 },
   ring: { width: 12, height: 12, marginRight: 6, borderRadius: 6, borderWidth: 1 },
   supplies: { flex: 1, width: 'match_parent', height: 0 },

@@ -207,10 +207,9 @@ export default function HomeScreenWidget(props, environment) {
     startPoint: { x: 0.5, y: 0 },
     endPoint: { x: 0.5, y: 0.6 },
   };
-  const url = singleItem?.url ?? props.url;
 
   return (
-    <ZStack modifiers={url ? [widgetURL(url)] : []}>
+    <ZStack modifiers={singleItem ? [widgetURL(singleItem.url)] : []}>
       <Rectangle modifiers={[foregroundStyle(gradient)]} />
       {items.length > 0 ? renderEvents() : renderMessage()}
     </ZStack>

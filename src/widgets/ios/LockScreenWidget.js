@@ -18,9 +18,9 @@ export default function LockScreenWidget(props, environment) {
 
   const BACKGROUND_OPACITY = 0.18;
   const item = props.items?.[0];
-  const url = item?.url ?? props.url;
-  const label = item?.accessibilityLabel ?? props.message;
-  const rootModifiers = url ? [widgetURL(url), accessibilityLabel(label)] : [];
+  const rootModifiers = item
+    ? [widgetURL(item.url), accessibilityLabel(item.accessibilityLabel)]
+    : [accessibilityLabel(props.message ?? '')];
 
   const renderText = (text, { size, weight, maxLines }) =>
     text ? (
