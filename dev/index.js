@@ -1,6 +1,8 @@
 // The entry point of the browser preview.
 import '@expo/metro-runtime';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { getDevServerUrl } from './getDevServerUrl';
 import { startDevApp } from './startDevApp';
 
-startDevApp(createBrowserServices());
+const serverUrl = getDevServerUrl(location.hostname);
+startDevApp(createBrowserServices(serverUrl), serverUrl);

@@ -6,14 +6,13 @@ import { getDevServerUrl } from './getDevServerUrl';
 import { startDevApp } from './startDevApp';
 
 const [metroHostname] = Constants.expoConfig.hostUri.split(':');
-const services = createDeviceServices({
-  ...Constants.expoConfig.extra,
-  serverUrl: getDevServerUrl(metroHostname),
-});
-const { server, icloud } = services.sharingProviders;
-
-startDevApp({
-  ...services,
-  ...createAccountFakes(services.secureStorage),
+const serverUrl = getDevServerUrl(metroHostname);
+const deviceServices = createDeviceServices({ ...Constants.expoConfig.extra, serverUrl });
+const { server, icloud } = deviceServices.sharingProviders;
+const services = {
+  ...deviceServices,
+  ...createAccountFakes(deviceServices.settingsStorage),
   sharingProviders: { server, icloud: icloud && createICloudFake() },
-});
+};
+
+startDevApp(services, serverUrl);

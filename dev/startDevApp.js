@@ -1,18 +1,10 @@
-import { router } from 'expo-router';
 import { registerApp } from '../src/registerApp';
-import { updateSettings } from '../src/state/thunks/settingsThunks';
-import { loadSampleFamily } from './sampleData/loadSampleFamily';
-import { seedRecords } from './sampleData/seedRecords';
+import { createDevConsole } from './createDevConsole';
+import DevPanel from './panel/DevPanel';
 
-/** Starts the app, and exposes `mottaDev` to the console and to browser tests. */
-export function startDevApp(services) {
-  const store = registerApp(services);
-  globalThis.mottaDev = {
-    services,
-    store,
-    router,
-    seedRecords: (family) => store.dispatch(seedRecords(family)),
-    loadSampleFamily: () => store.dispatch(loadSampleFamily()),
-    updateSettings: (settings) => store.dispatch(updateSettings(settings)),
-  };
+/** Starts the app with the dev panel, and exposes `mottaDev`. */
+export function startDevApp(services, serverUrl) {
+  performance.mark('app-start');
+  const store = registerApp(services, <DevPanel serverUrl={serverUrl} />);
+  globalThis.mottaDev = createDevConsole(store, services);
 }

@@ -6,7 +6,6 @@ import { createFakeBackgroundTask } from '../fakes/fakeBackgroundTask';
 import { createFakeReminders } from '../fakes/fakeReminders';
 import { createFakeSystem } from '../fakes/fakeSystem';
 import { createFakeWidgets } from '../fakes/fakeWidgets';
-import { getDevServerUrl } from '../getDevServerUrl';
 import { createBrowserTextRecognizer } from '../ocr/browserTextRecognizer';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { createBrowserPhotoStore } from './browserPhotoStore';
@@ -19,11 +18,11 @@ function createPrefixedStorage(prefix) {
   };
 }
 
-export function createBrowserServices() {
+export function createBrowserServices(serverUrl) {
   const portableServices = createPortableServices();
   const secureStorage = createPrefixedStorage('secure.');
   const server = createServerSharingService({
-    baseUrl: getDevServerUrl(location.hostname),
+    baseUrl: serverUrl,
     secureStorage,
     createId: portableServices.createId,
   });

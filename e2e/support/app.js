@@ -6,9 +6,9 @@ export function waitForApp(page) {
   return page.waitForFunction(() => globalThis.mottaDev?.store.getState().app.status === 'ready');
 }
 
-/** Opens the app as on a first launch. The clock starts at `now` and keeps running. */
+/** Opens the app as on a first launch. The clock starts at `now`, unless that is null. */
 export async function openFreshApp(page, { now = DEFAULT_NOW } = {}) {
-  await page.clock.setSystemTime(now);
+  if (now) await page.clock.setSystemTime(now);
   await page.goto('/');
   await waitForApp(page);
 }
@@ -34,9 +34,7 @@ export async function openApp(page, { now, settings, children, events, hasSample
 
 /** Reloads the page once the queued writes have finished. */
 export async function relaunchApp(page) {
-  await page.evaluate(() =>
-    globalThis.mottaDev.store.dispatch((_, __, { database }) => database.runExclusive(() => {})),
-  );
+  await page.evaluate(() => globalThis.mottaDev.waitForWrites());
   await page.reload();
   await waitForApp(page);
 }
