@@ -45,7 +45,11 @@ export function createPhotoStore() {
     /** Leaves a file outside the cache directories alone, since it may be the user's original. */
     async deleteCacheCopy(uri) {
       const file = new File(uri);
-      if (CACHE_DIRECTORY_NAMES.includes(file.parentDirectory.name)) deleteIfExists(file);
+      // Names are compared, since symbolic links give the cache directory several paths.
+      const { name, parentDirectory } = file.parentDirectory;
+      const isCacheCopy =
+        CACHE_DIRECTORY_NAMES.includes(name) && parentDirectory.name === Paths.cache.name;
+      if (isCacheCopy) deleteIfExists(file);
     },
 
     async deleteAllPhotos() {
