@@ -24,6 +24,7 @@ module.exports = {
   locales: { en: './locales/native/en.json', ja: './locales/native/ja.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.MOTTA_APPLE_TEAM_ID,
     buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
   },

@@ -9,3 +9,7 @@ export function getPackingProgress(supplies) {
     isAllPacked: totalCount > 0 && checkedCount === totalCount,
   };
 }
+
+export function getUncheckedLabels(supplies) {
+  return supplies.filter((supply) => !supply.checked).map((supply) => supply.label);
+}

@@ -1,5 +1,5 @@
 import { NO_CHILD_PALETTE } from '../constants/colors';
-import { getUncheckedLabels } from '../domain/uncheckedLabels';
+import { getUncheckedLabels } from '../domain/supplies';
 
 export const SNAPSHOT_EVENT_COUNT = 5;
 const SNAPSHOT_SUPPLY_COUNT = 3;
