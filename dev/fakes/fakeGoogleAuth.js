@@ -28,11 +28,8 @@ export function createFakeGoogleAuth({ storage }) {
     return `access-token-${refreshCount}`;
   }
 
-  return {
+  const auth = {
     ...modeSwitch,
-    get isAvailable() {
-      return getMode() !== 'noClientId';
-    },
     async signIn() {
       if (getMode() === 'offline') throw new GoogleError('offline');
       if (getMode() === 'cancelled' || getMode() === 'scopeDenied') return getMode();
@@ -50,4 +47,6 @@ export function createFakeGoogleAuth({ storage }) {
     clearCredentials,
     signOut: clearCredentials,
   };
+  // Babel would evaluate a getter in the literal once, because of the spread.
+  return Object.defineProperty(auth, 'isAvailable', { get: () => getMode() !== 'noClientId' });
 }

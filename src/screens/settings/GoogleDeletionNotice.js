@@ -33,7 +33,7 @@ export default function GoogleDeletionNotice() {
         icon="calendar-remove-outline"
         title={t('google.deletions.title')}
         message={t('google.deletions.message', { count })}
-        cancelLabel={t('google.deletions.discard')}
+        cancelLabel={t('google.deletions.discard', { count })}
         confirmLabel={t('common.retry')}
         onDismiss={() => setIsDialogOpen(false)}
         onCancel={() => resolveDeletions(discardFailedDeletions())}
