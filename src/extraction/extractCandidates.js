@@ -1,3 +1,4 @@
+import { flatMap } from './flatMap';
 import { parseIsoDate } from './dates/calendar';
 import { createDateContext } from './dates/dateContext';
 import { resolvePageDates } from './dates/resolvePageDates';
@@ -63,7 +64,7 @@ export function extractCandidates(recognition, { referenceDate: referenceText, r
   });
   resolvePageDates(statements, context);
 
-  const mentions = statements.flatMap((statement) => readMentions(statement, context));
+  const mentions = flatMap(statements, (statement) => readMentions(statement, context));
   addMentionsToSections(mentions);
   assignTitles(mentions);
   attachDetails(mentions, statements);

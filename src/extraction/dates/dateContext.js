@@ -64,7 +64,9 @@ export function createDateContext(statements, { referenceDate, region, isJapanes
   const isInHeader = issues.some(({ statement }) => statement.index < HEADER_STATEMENT_COUNT);
   const isTrusted = !isOldIssue || isInHeader;
   return {
-    ...context,
+    isJapanese,
+    isDayFirst: context.isDayFirst,
+    isOrderKnown: context.isOrderKnown,
     referenceDate,
     baseDate: isOldIssue && isTrusted ? issueDate : referenceDate,
     issueDate: isTrusted ? issueDate : referenceDate,

@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { BRITISH_USAGE } from '../vocabulary/en/grammar';
 import { resolveMonthAndDay, swapMonthAndDay } from './resolveDate';
 
@@ -30,9 +31,9 @@ function weighToken(token, baseDate, mayBeIssueDate) {
 
 /** Tells whether an English page reads 3/4 as April 3, and whether its own dates show that. */
 export function inferDateOrder(statements, baseDate, region) {
-  const weight = statements
-    .flatMap(({ dateGroups }) => dateGroups.flatMap(({ tokens }) => tokens))
-    .reduce((total, token, index) => total + weighToken(token, baseDate, index === 0), 0);
+  const weight = flatMap(statements, ({ dateGroups }) =>
+    flatMap(dateGroups, ({ tokens }) => tokens),
+  ).reduce((total, token, index) => total + weighToken(token, baseDate, index === 0), 0);
   if (weight !== 0) return { isDayFirst: weight > 0, isOrderKnown: true };
   const isDayFirstRegion = Boolean(region) && !MONTH_FIRST_REGIONS.includes(region.toUpperCase());
   return {

@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { compilePattern, containsJapanese } from '../text/patterns';
 import { ORDINAL_SUFFIXES } from '../vocabulary/en/grammar';
 import { parseBareDays } from './parsers/bareDay';
@@ -24,13 +25,14 @@ const MAX_DAY = 31;
 const MAX_MONTH = 12;
 
 function parseTokens(text) {
-  if (!/\d/.test(text)) return [];
   const wordTokens = containsJapanese(text)
     ? [...parseJapaneseDates(text), ...parseJapaneseDays(text)]
     : parseEnglishDates(text);
   const tokens = [...wordTokens, ...parseNumericDates(text)];
-  const isUnclaimed = ({ isBare, end }) => !isBare || tokens.every(({ start }) => start >= end);
-  return [...tokens, ...parseBareDays(text).filter(isUnclaimed)];
+  const bareTokens = parseBareDays(text).filter(
+    ({ isBare, end }) => !isBare || tokens.every(({ start }) => start >= end),
+  );
+  return [...tokens, ...bareTokens];
 }
 
 /** Of overlapping tokens keeps the one that starts first, then the longest. */
@@ -60,7 +62,7 @@ function matchNeighborDay(dayPattern, text, start, end) {
 /** Adds the bare numbers of "8・22日" and "April 6-10" around `token`. */
 function addNeighborDays(token, text) {
   const tokens = [token];
-  while (token.isDayFirst && tokens.length < MAX_DAY) {
+  while (token.isDayFirst && tokens[0].start > 1 && tokens.length < MAX_DAY) {
     const { start } = tokens[0];
     const neighbor = matchNeighborDay(
       PRECEDING_DAY,
@@ -84,11 +86,13 @@ function groupTokens(tokens, text) {
   const groups = [];
   for (const token of tokens) {
     const group = groups.at(-1);
-    const gap = group ? text.slice(group.end, token.start) : '';
+    const gap = group && text.slice(group.end, token.start);
     const isRangeEnd =
-      RANGE_GAP.test(gap) || (gap === ' and ' && /between $/i.test(text.slice(0, group.start)));
-    if (isRangeEnd || LIST_GAP.test(gap)) {
-      group.tokens.push({ ...token, isRangeEnd });
+      Boolean(group) &&
+      (RANGE_GAP.test(gap) || (gap === ' and ' && /between $/i.test(text.slice(0, group.start))));
+    if (isRangeEnd || (group && LIST_GAP.test(gap))) {
+      token.isRangeEnd = isRangeEnd;
+      group.tokens.push(token);
       group.end = token.end;
     } else {
       groups.push({ start: token.start, end: token.end, tokens: [token] });
@@ -102,15 +106,16 @@ function groupTokens(tokens, text) {
  * `{ start, end, tokens }`.
  */
 export function findDateGroups(text) {
+  if (!/\d/.test(text)) return groupTokens(removeOverlaps(parseRelativeDates(text)), text);
   const printedTokens = removeOverlaps(parseTokens(text)).filter(isInRange);
   // A relative word beside a printed date ("tomorrow, 5 May") only repeats it.
   const relativeTokens = parseRelativeDates(text).filter(({ start, end }) =>
     printedTokens.every((token) => token.start > end + 3 || token.end < start - 3),
   );
   if (printedTokens.length + relativeTokens.length === 0) return [];
-  const listedTokens = printedTokens
-    .flatMap((token) => addNeighborDays(token, text))
-    .filter(isInRange);
+  const listedTokens = flatMap(printedTokens, (token) => addNeighborDays(token, text)).filter(
+    isInRange,
+  );
   return groupTokens(removeOverlaps([...listedTokens, ...relativeTokens]), text).filter(
     ({ tokens }) => tokens.some((token) => !token.isWeak || token.isBare),
   );

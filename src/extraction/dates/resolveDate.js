@@ -3,7 +3,7 @@ import { addDays, addMonths, createDate } from './calendar';
 
 const MAX_PAST_DAY_COUNT = 60;
 export const FAR_FUTURE_DAY_COUNT = 183;
-const DAYS_PER_YEAR = 366;
+const MIN_YEAR_END_MONTH_COUNT = 9;
 const DAYS_PER_WEEK = 7;
 
 /**
@@ -35,19 +35,25 @@ function inferEraYear(eraYear, baseDate) {
     .find((year) => Math.abs(year - baseDate.year) <= 1 && eraYear > 6);
 }
 
+/** On a page scanned in January, a December date with last year's weekday, or none, has just passed. */
+function findJustPassedDate(token, baseDate) {
+  if (token.month < baseDate.month + MIN_YEAR_END_MONTH_COUNT) return null;
+  const date = createDate(baseDate.year - 1, token.month, token.day);
+  const hasJustPassed = date && baseDate.epochDay - date.epochDay <= MAX_PAST_DAY_COUNT;
+  return hasJustPassed && matchesWeekday(date, token) ? date : null;
+}
+
 function inferYear(token, baseDate) {
-  const getOffset = (date) => date.epochDay - baseDate.epochDay;
-  const createInYear = (year) => createDate(year, token.month, token.day);
-  let date = createInYear(baseDate.year);
-  if (!date || getOffset(date) < -MAX_PAST_DAY_COUNT) date = createInYear(baseDate.year + 1);
-  if (!date) return null;
-  const isFar = getOffset(date) > FAR_FUTURE_DAY_COUNT;
-  // A December date on a page scanned in January has just passed.
-  const isJustPassed = getOffset(date) >= DAYS_PER_YEAR - MAX_PAST_DAY_COUNT;
-  if (token.weekday === null ? !isJustPassed : matchesWeekday(date, token)) return date;
+  const { month, day } = token;
+  let date = createDate(baseDate.year, month, day);
+  if (!date || date.epochDay < baseDate.epochDay - MAX_PAST_DAY_COUNT)
+    date = createDate(baseDate.year + 1, month, day);
+  if (!date || matchesWeekday(date, token)) return date;
+  const dayOffset = date.epochDay - baseDate.epochDay;
+  const isFar = dayOffset > FAR_FUTURE_DAY_COUNT;
   // For a date in the coming months, a wrong weekday is likelier than a wrong year.
-  if (!isFar && getOffset(date) >= 0) return date;
-  const alternative = createInYear(date.year + (isFar ? -1 : 1));
+  if (!isFar && dayOffset >= 0) return date;
+  const alternative = createDate(date.year + (isFar ? -1 : 1), month, day);
   return alternative && matchesWeekday(alternative, token) ? alternative : date;
 }
 
@@ -57,7 +63,9 @@ export function swapMonthAndDay(token) {
 
 export function resolveMonthAndDay(token, { baseDate }) {
   const year = token.year ?? (token.eraYear && inferEraYear(token.eraYear, baseDate));
-  const date = year ? createDate(year, token.month, token.day) : inferYear(token, baseDate);
+  const date = year
+    ? createDate(year, token.month, token.day)
+    : (findJustPassedDate(token, baseDate) ?? inferYear(token, baseDate));
   return createResult(date, token);
 }
 
@@ -103,10 +111,13 @@ export function listLikelyMonths(token, { issueDate }) {
   return offsets.map((offset) => addMonths(issueDate, offset));
 }
 
+function getDaysFromMonday(weekday) {
+  return (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
 export function resolveRelativeDate(token, context) {
   const issueDate =
     (token.weekStart && resolveFullDate(token.weekStart, context)?.date) || context.issueDate;
-  const getDaysFromMonday = (weekday) => (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
   let dayCount = token.dayOffset;
   if (dayCount === undefined) {
     const difference = getDaysFromMonday(token.weekday) - getDaysFromMonday(issueDate.weekday);

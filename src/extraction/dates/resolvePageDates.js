@@ -8,23 +8,28 @@ function resolveListedDay(token, neighborDate, direction) {
   return resolveDayInMonths(token, [addMonths(neighborDate, crossesMonth ? direction : 0)], true);
 }
 
+/** Returns null for an impossible date, and undefined for a day whose month the group does not give. */
+function resolveToken(tokens, index, previous, context) {
+  const token = tokens[index];
+  if (token.day === null) return resolveRelativeDate(token, context);
+  if (token.month !== null) return resolveFullDate(token, context);
+  const laterToken = tokens.find(({ month }, laterIndex) => laterIndex > index && month !== null);
+  const laterDate = laterToken?.isDayFirst && resolveFullDate(laterToken, context)?.date;
+  if (laterDate) return resolveListedDay(token, laterDate, -1);
+  const result = previous && resolveListedDay(token, previous.date, 1);
+  if (result && previous.warning === 'monthGuessed') result.warning = previous.warning;
+  return result;
+}
+
 function resolveGroup({ tokens }, context, resolveLoneDay) {
   const results = [];
-  const resolveToken = (token, index) => {
-    if (token.day === null) return resolveRelativeDate(token, context);
-    if (token.month !== null) return resolveFullDate(token, context);
-    const laterToken = tokens.slice(index + 1).find(({ month }) => month !== null);
-    const laterDate = laterToken?.isDayFirst && resolveFullDate(laterToken, context)?.date;
-    if (laterDate) return resolveListedDay(token, laterDate, -1);
-    const previous = results[index - 1];
-    if (!previous) return resolveLoneDay(token);
-    const result = resolveListedDay(token, previous.date, 1);
-    return result && previous.warning === 'monthGuessed'
-      ? { ...result, warning: previous.warning }
-      : result;
-  };
-  tokens.forEach((token, index) => results.push(resolveToken(token, index)));
-  return results.filter((result, index) => result && !tokens[index].isRangeEnd);
+  let previous;
+  tokens.forEach((token, index) => {
+    const result = resolveToken(tokens, index, previous, context);
+    previous = result === undefined ? resolveLoneDay(token) : result;
+    if (previous && !token.isRangeEnd) results.push(previous);
+  });
+  return results;
 }
 
 /** Sets `dates`, a list of resolved dates, on every date group of the page. */

@@ -66,19 +66,19 @@ function isContradictedAgain({ next }, month) {
   );
 }
 
+function listOtherMonths(token, { pageMonth, month }, context) {
+  return [pageMonth ?? month, addMonths(month, 1), ...listLikelyMonths(token, context)];
+}
+
 function resolveRowDay(token, statement, state, context) {
   const { month, isPrinted, isInterrupted } = state;
   const dayDrop = token.start === statement.dateGroups[0].start ? state.day - token.day : 0;
-  const nextMonth = addMonths(month, 1);
-  const listOtherMonths = () => [
-    state.pageMonth ?? month,
-    nextMonth,
-    ...listLikelyMonths(token, context),
-  ];
   if (dayDrop >= MIN_ROLLOVER_DAY_DROP) {
     return resolveDayInMonths(
       token,
-      isInterrupted ? [...listOtherMonths(), month] : [nextMonth, month],
+      isInterrupted
+        ? [...listOtherMonths(token, state, context), month]
+        : [addMonths(month, 1), month],
       true,
     );
   }
@@ -90,8 +90,8 @@ function resolveRowDay(token, statement, state, context) {
   // Under its own heading the month is printed, so one wrong weekday does not move the date.
   let otherMonths = [];
   if (!isPrinted || isInterrupted || isContradictedAgain(statement, month))
-    otherMonths = listOtherMonths();
-  else if (dayDrop > 0) otherMonths = [nextMonth];
+    otherMonths = listOtherMonths(token, state, context);
+  else if (dayDrop > 0) otherMonths = [addMonths(month, 1)];
   else if (state.day === 0 && token.day >= LAST_WEEKS_START_DAY)
     otherMonths = [addMonths(month, -1)];
   const corrected = resolveDayInMonths(token, otherMonths, true);

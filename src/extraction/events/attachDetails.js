@@ -1,5 +1,5 @@
 import { readSupplies } from '../supplies/readSupplies';
-import { findTimes, selectStartTime, TIME_RANK } from '../times/findTimes';
+import { findStartTime, TIME_RANK } from '../times/startTime';
 import { NOTIFICATION_WORD, RAIN_WORD } from '../vocabulary';
 import { findOwner } from './findOwner';
 import { TITLE_SOURCE } from './title';
@@ -10,7 +10,7 @@ const TIME_PREPOSITION = /から|より|出発|登[校園]|\b(?:at|from|by)\b/;
 function readTime({ label, text, isSentence, isHeading }) {
   if (isHeading || (label && !['time', 'date'].includes(label.role) && !/集合/.test(label.name)))
     return null;
-  const time = selectStartTime(findTimes(label ? `${label.name} ${text}` : text));
+  const time = findStartTime(label ? `${label.name} ${text}` : text);
   if (!time || label) return time;
   if (NOTIFICATION_WORD.test(text) || RAIN_WORD.test(text)) return null;
   return isSentence && time.rank === TIME_RANK.plain && !TIME_PREPOSITION.test(text) ? null : time;

@@ -1,7 +1,8 @@
+import { flatMap } from '../flatMap';
 import { foldText } from '../../utils/text';
 import { removeParentheses } from '../text/brackets';
 import { areKeysSimilar, createTitleKey } from '../titles/compareTitles';
-import { BIRTHDAY_HEADING, EVENT_NAME, OVERNIGHT_EVENT, ROUTINE_DAY } from '../vocabulary';
+import { EVENT_NAME, OVERNIGHT_EVENT, ROUTINE_DAY } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
 const RAIN_DATE_SUFFIXES = { ja: '(予備日)', en: ' (rain date)' };
@@ -29,8 +30,7 @@ function titleRainDates(mentions, language) {
 }
 
 function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, mentionCount) {
-  const isBirthday =
-    BIRTHDAY_HEADING.test(statement.section.heading?.text) && !EVENT_NAME.test(title?.text);
+  const isBirthday = statement.section.isBirthdayList && !EVENT_NAME.test(title?.text);
   const isReturnTime = !statement.isSentence && /^解散/.test(statement.label?.name);
   if (role === 'cancelled' || isBirthday || isReturnTime) return false;
   if (title && ROUTINE_DAY.test(title.text)) return supplies.length > 0;
@@ -83,11 +83,18 @@ function mergeInto(event, mention, { warning }) {
 }
 
 function removeDuplicateSupplies(supplies) {
+  if (supplies.length < 2) return supplies;
   const keys = new Set();
   return supplies.filter((supply) => {
     const key = foldText(removeParentheses(supply)).replace(/^お/, '');
     return !keys.has(key) && keys.add(key);
   });
+}
+
+/** An untitled day of a timetable, or an untitled deadline, is still about its supplies. */
+function nameAfterSupplies({ isTableRow, role, supplies }, language) {
+  if (isTableRow) return SUPPLIES_TITLES[language];
+  return role === 'deadline' ? (supplies[0] ?? null) : null;
 }
 
 /** Merges the mentions of each event. Returns `{ date, role, title, time, supplies, frame, warning }`. */
@@ -97,15 +104,19 @@ export function mergeMentions(mentions, language) {
   for (const mention of mentions.filter((item) => isWorthKeeping(item, mentions.length))) {
     const { role, title, titleKey, time, statement } = mention;
     for (const resolved of listEventDates(mention)) {
-      const events = eventsByDay.get(resolved.date.epochDay) ?? [];
-      eventsByDay.set(resolved.date.epochDay, events);
+      const dayEvents = eventsByDay.get(resolved.date.epochDay) ?? [];
+      eventsByDay.set(resolved.date.epochDay, dayEvents);
       const event =
-        events.find((other) => other.title && title && areKeysSimilar(other.titleKey, titleKey)) ??
-        events.find((other) => isSameEvent(other, mention));
+        dayEvents.find(
+          (other) => other.title && title && areKeysSimilar(other.titleKey, titleKey),
+        ) ?? dayEvents.find((other) => isSameEvent(other, mention));
       if (event) mergeInto(event, mention, resolved);
       else
-        events.push({
-          ...resolved,
+        dayEvents.push({
+          date: resolved.date,
+          warning: resolved.warning,
+          isYearPrinted: resolved.isYearPrinted,
+          isConfirmed: resolved.isConfirmed,
           role,
           title,
           titleKey,
@@ -117,13 +128,10 @@ export function mergeMentions(mentions, language) {
         });
     }
   }
-  return [...eventsByDay.values()].flat().map((event) => ({
-    ...event,
-    title:
-      event.title?.text ??
-      (event.isTableRow
-        ? SUPPLIES_TITLES[language]
-        : (event.role === 'deadline' && event.supplies[0]) || null),
-    supplies: removeDuplicateSupplies(event.supplies),
-  }));
+  const events = flatMap([...eventsByDay.values()], (dayEvents) => dayEvents);
+  for (const event of events) {
+    event.supplies = removeDuplicateSupplies(event.supplies);
+    event.title = event.title?.text ?? nameAfterSupplies(event, language);
+  }
+  return events;
 }

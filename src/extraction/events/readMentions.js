@@ -1,7 +1,8 @@
+import { flatMap } from '../flatMap';
 import { isRelativeGroup } from '../dates/findDateGroups';
 import { readSupplies } from '../supplies/readSupplies';
 import { hasUnclosedBracket } from '../text/brackets';
-import { findTimes, selectStartTime } from '../times/findTimes';
+import { findStartTime } from '../times/startTime';
 import { getMentionRole, isReport } from './mentionRole';
 
 const DATE_MASK = '\uE001';
@@ -60,10 +61,19 @@ function isRangeEnd({ before, isFirst }) {
   return !isFirst && /(?:~|\buntil |\bthrough )$/.test(before);
 }
 
+function isEmptyTableRow({ isTableRow, text, dateGroups: [group], label, next }) {
+  return (
+    isTableRow &&
+    !label &&
+    group.end - group.start === text.length &&
+    next?.startsParagraph !== false
+  );
+}
+
 /** @returns {Mention[]} */
 export function readMentions(statement, context) {
-  if (statement.dateGroups.length === 0) return [];
-  return splitAtDates(statement).flatMap((part) => {
+  if (statement.dateGroups.length === 0 || isEmptyTableRow(statement)) return [];
+  return flatMap(splitAtDates(statement), (part) => {
     const dates = part.group.dates.filter((date) => !isReport(date, part, context));
     if (dates.length === 0 || isRangeEnd(part)) return [];
     const text = part.before + DATE_MASK + part.after;
@@ -74,9 +84,10 @@ export function readMentions(statement, context) {
       role,
       text,
       isRelative: isRelativeGroup(part.group),
-      time: role === 'deadline' ? null : selectStartTime(findTimes(text)),
+      time: role === 'deadline' ? null : findStartTime(text),
       supplies: readSupplies(text, statement),
       title: null,
+      titleKey: null,
     };
   });
 }

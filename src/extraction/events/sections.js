@@ -1,5 +1,5 @@
 import { readHeadingTitle } from '../titles/cleanTitle';
-import { EVENT_NAME, NOTICE_SUFFIX, REPLY_SLIP_MARKER } from '../vocabulary';
+import { BIRTHDAY_HEADING, EVENT_NAME, NOTICE_SUFFIX, REPLY_SLIP_MARKER } from '../vocabulary';
 
 const MAX_SLIP_MARKER_LENGTH = 60;
 
@@ -14,6 +14,7 @@ function createSection(heading, previous, isReplySlip) {
     isNotice,
     isEventName,
     isReplySlip,
+    isBirthdayList: heading !== null && BIRTHDAY_HEADING.test(heading.text),
     previous,
     mentions: [],
     mentionCounts: {},

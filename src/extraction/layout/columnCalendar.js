@@ -1,4 +1,5 @@
 // Month grids and weekly timetables: tables in which the days run from left to right.
+import { flatMap } from '../flatMap';
 import { parseWeekdayCell } from '../dates/names';
 import { getHeaderRole } from '../text/labels';
 import { EVENT_NAME } from '../vocabulary';
@@ -106,7 +107,7 @@ function createDayRows(week, grid) {
   const getColumnLines = (index) =>
     groupIntoRows(week.lines.filter((line) => grid.getColumnIndex(line) === index)).flat();
   const labels = readRowLabels(getColumnLines(LABEL_COLUMN_INDEX));
-  return week.dates.flatMap((dateLine, index) => {
+  return flatMap(week.dates, (dateLine, index) => {
     if (!dateLine) return [];
     const weekday = /^\d+日?$/.test(dateLine.text) ? getColumnWeekday(index, week, grid) : null;
     return createTableRows([
@@ -137,7 +138,7 @@ export function extractColumnCalendars(lines) {
     );
     const tableLines = [...cornerLines, ...headers, ...bodyRows.flat()];
     tableLines.forEach((line) => usedLines.add(line));
-    const dayRows = splitIntoWeeks(bodyRows, grid).flatMap((week) => createDayRows(week, grid));
+    const dayRows = flatMap(splitIntoWeeks(bodyRows, grid), (week) => createDayRows(week, grid));
     tables.push({
       ...getBoundingBox(tableLines),
       rows: headers[0].dateCell ? dayRows : [createHeaderRow(headers), ...dayRows],

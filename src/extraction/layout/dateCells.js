@@ -3,7 +3,9 @@ import { splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 
 const DATE_START =
-  /^\W?\s?(?:\d|令和|[RH]\d|[A-Z][A-Za-z]{2,8}\.?,? (?:\d|[A-Z][A-Za-z]{2,8}\.? \d))/;
+  /^\W?\s?(?:\d+(?![\d,]*(?:[円名人個回%]|:\d|時|年[生の]))|令和|[RH]\d|[A-Z][A-Za-z]{2,8}\.?,? (?:\d|[A-Z][A-Za-z]{2,8}\.? \d))/;
+
+const MAX_DATE_LENGTH = 48;
 
 function classify(text) {
   if (/^\d{1,2}$/.test(text)) {
@@ -12,7 +14,7 @@ function classify(text) {
   }
   if (!DATE_START.test(text)) return null;
   const { body } = splitMarker(text);
-  const [group] = findDateGroups(body);
+  const [group] = findDateGroups(body.slice(0, MAX_DATE_LENGTH));
   if (!group || group.start > 0) return null;
   const isAlone = /^[\s~–:,.-]*(?:まで)?$/.test(body.slice(group.end));
   if (!isAlone && isSentence(body)) return null;

@@ -27,7 +27,18 @@ function isDateColumn({ anchors }) {
 
 /** The part of a line that holds its date, when the title follows on the same line. */
 function getDateBox(line) {
-  return line.dateCell.isAlone ? line : { left: line.left, right: line.left + 2 * getHeight(line) };
+  return line.dateCell.isAlone
+    ? line
+    : {
+        left: line.left,
+        right: line.left + 2 * getHeight(line),
+        top: line.top,
+        bottom: line.bottom,
+      };
+}
+
+function isBelow(box, { anchors }) {
+  return overlapsHorizontally(getDateBox(anchors.at(-1)), box);
 }
 
 /** Finds the vertical runs of lines that start with a date, as `{ anchors }`, left to right. */
@@ -39,21 +50,24 @@ export function findDateColumns(lines) {
       ({ anchors }) =>
         line.top - anchors.at(-1).bottom < MAX_ROW_GAP_RATIO * getHeight(anchors.at(-1)),
     );
-    const isBelow = ({ anchors }) =>
-      overlapsHorizontally(getDateBox(anchors.at(-1)), line.dateCell ? getDateBox(line) : line);
+
     if (line.dateCell) {
-      const column = openColumns.find(isBelow);
+      const column = openColumns.find((openColumn) => isBelow(getDateBox(line), openColumn));
       if (column) column.anchors.push(line);
       else openColumns.push(columns[columns.push({ anchors: [line] }) - 1]);
-    } else if (!DATE_CELL_CONTINUATION.test(line.text) && parseWeekdayCell(line.text) === null) {
-      openColumns = openColumns.filter((column) => !isBelow(column));
+    } else if (
+      openColumns.length > 0 &&
+      !DATE_CELL_CONTINUATION.test(line.text) &&
+      parseWeekdayCell(line.text) === null
+    ) {
+      openColumns = openColumns.filter((column) => !isBelow(line, column));
     }
   }
   return columns
     .filter(isDateColumn)
     .map(({ anchors }) => ({
       anchors,
-      ...getBoundingBox(anchors.map((line) => ({ ...line, ...getDateBox(line) }))),
+      ...getBoundingBox(anchors.map(getDateBox)),
     }))
     .sort(compareByLeft);
 }

@@ -41,7 +41,8 @@ function measureLine(line) {
 }
 
 function subtractAngles(first, second) {
-  return Math.atan2(Math.sin(first - second), Math.cos(first - second));
+  const difference = first - second;
+  return difference - 2 * Math.PI * Math.round(difference / (2 * Math.PI));
 }
 
 function getMedianAngle(measures) {
@@ -87,6 +88,8 @@ function straightenLines(measures, pageAngle) {
       right: x + width / 2,
       top: levelY - height / 2,
       bottom: levelY + height / 2,
+      dateCell: null,
+      sizeRatio: 1,
     };
   });
 }

@@ -56,6 +56,7 @@ export function convertFrameToBox({ left, top, width, height }) {
 
 /** Returns the image frame that covers the frames of `items`, or null if none has one. */
 export function uniteFrames(items) {
+  if (items.length === 1) return items[0].frame;
   const boxes = items.filter(({ frame }) => frame).map(({ frame }) => convertFrameToBox(frame));
   if (boxes.length === 0) return null;
   const bounds = getBoundingBox(boxes);

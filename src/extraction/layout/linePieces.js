@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { parseLabel, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 import { BOILERPLATE, MASTHEAD_WORD, PLACE } from '../vocabulary';
@@ -122,7 +123,7 @@ function findValueLine(label, nearbyLines, labels) {
 
 /** Joins the pieces of one printed line, such as a label and its value, that OCR returned apart. */
 export function joinLinePieces(pieces) {
-  const lines = groupIntoRows(pieces).flatMap(joinRowPieces);
+  const lines = flatMap(groupIntoRows(pieces), joinRowPieces);
   const labels = new Set(lines.filter(isBareLabel));
   const replacements = new Map();
   lines.forEach((label, index) => {
@@ -140,5 +141,5 @@ export function joinLinePieces(pieces) {
       bottom: value.bottom,
     });
   });
-  return lines.flatMap((line) => replacements.get(line) ?? line);
+  return flatMap(lines, (line) => replacements.get(line) ?? line);
 }

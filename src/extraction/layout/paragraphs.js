@@ -2,15 +2,20 @@ import { isKnownSupply } from '../supplies/splitSupplyList';
 import { hasUnclosedBracket } from '../text/brackets';
 import { parseLabel, splitMarker } from '../text/labels';
 import { normalizeText } from '../text/normalizeText';
-import { compilePattern, containsJapanese, measureTextWidth } from '../text/patterns';
+import {
+  compileEnding,
+  compilePattern,
+  containsJapanese,
+  measureTextWidth,
+} from '../text/patterns';
 import { countWords, isSentence } from '../text/sentences';
 import { FUNCTION_WORDS, MONTHS, WEEKDAYS } from '../vocabulary/en/grammar';
 import { getHeight, getWidth, overlapsHorizontally } from './geometry';
 
 const pattern = compilePattern();
 
-const SENTENCE_END = pattern`(?:[。!?♪]|(?<!\b${MONTHS}|\b${WEEKDAYS})\.|:|ます|ください|です)[)」"]?$`;
-const OPEN_END = pattern`(?:[、,~&]|\d[月年]|\b(?:${FUNCTION_WORDS}|${WEEKDAYS})|[^ぁ-ゖ][をがはにので]|までに)$`;
+const SENTENCE_END = compileEnding`(?:[。!?♪]|(?<!\b${MONTHS}|\b${WEEKDAYS})\.|:|ます|ください|です)[)」"]?`;
+const OPEN_END = compileEnding`(?:[、,~&]|\d[月年]|\b(?:${FUNCTION_WORDS}|${WEEKDAYS})|[^ぁ-ゖ][をがはにので]|までに)`;
 const DEPENDENT_START =
   /^(?:[、。ーっゃゅょァィゥェォッャュョん)」を]|\([日月火水木金土]\)|[日月][(\d]|まで|[ぁ-ゖ]{1,2}。|[にはがので][、一-鿿])/;
 const PROSE_WORD = pattern`[、。,]|[^ぁ-ゖ][をがは]|\b${FUNCTION_WORDS}\b.*\b${FUNCTION_WORDS}\b`;

@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { normalizeText } from '../text/normalizeText';
 import { extractColumnCalendars } from './columnCalendar';
 import { markDateCells } from './dateCells';
@@ -39,14 +40,14 @@ function arrangeLines(deskewedLines) {
   markDateCells(textLines.filter(({ dateCell }) => dateCell === undefined));
   for (const line of textLines) line.sizeRatio = getHeight(line) / lineHeight;
   const boxes = [...textLines, ...calendars.tables, ...rowTables.tables];
-  return sortInReadingOrder(boxes, lineHeight).flatMap((box) => box.rows ?? box);
+  return flatMap(sortInReadingOrder(boxes, lineHeight), (box) => box.rows ?? box);
 }
 
 /** Returns the recognized lines of `recognition`, or none if it holds only `text`. */
 export function listRecognizedLines(recognition) {
-  return (recognition.blocks ?? [])
-    .flatMap((block) => block.lines ?? [])
-    .filter(({ text }) => text?.trim());
+  return flatMap(recognition.blocks ?? [], (block) => block.lines ?? []).filter(({ text }) =>
+    text?.trim(),
+  );
 }
 
 /**
@@ -62,6 +63,6 @@ export function readRows(recognition) {
     .map(({ text }) => text)
     .join('\n');
   const framedRows =
-    framedLines.length > 0 ? deskewLines(framedLines.map(createLine)).flatMap(arrangeLines) : [];
+    framedLines.length > 0 ? flatMap(deskewLines(framedLines.map(createLine)), arrangeLines) : [];
   return [...framedRows, ...readTextRows(unframedText)];
 }

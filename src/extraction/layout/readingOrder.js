@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { parseLabel, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 import { getBoundingBox, getWidth, groupIntoRows } from './geometry';
@@ -24,14 +25,16 @@ function listGutters(boxes, lineHeight) {
   return [...gutters.values()];
 }
 
+function sumWidths(boxes) {
+  return boxes.reduce((total, box) => total + getWidth(box) * (box.rows?.length ?? 1), 0);
+}
+
 function createRegion(boxes, start, end, x) {
   const left = boxes.slice(start, end).filter((box) => box.left < x);
   const right = boxes.slice(start, end).filter((box) => box.left >= x);
   if (left.length === 0 || right.length === 0) return null;
   const [leftBounds, rightBounds] = [getBoundingBox(left), getBoundingBox(right)];
   if (leftBounds.bottom <= rightBounds.top || rightBounds.bottom <= leftBounds.top) return null;
-  const sumWidths = (side) =>
-    side.reduce((total, box) => total + getWidth(box) * (box.rows?.length ?? 1), 0);
   return { start, end, left, right, score: Math.min(sumWidths(left), sumWidths(right)) };
 }
 
@@ -72,11 +75,13 @@ function listRegions(boxes, x, lineHeight) {
 
 function sortByRow(boxes, lineHeight) {
   // A table is placed by its first row.
-  const firstRows = boxes.map((box) => (box.rows ? { ...box, bottom: box.top + lineHeight } : box));
-  const originals = new Map(firstRows.map((firstRow, index) => [firstRow, boxes[index]]));
-  return groupIntoRows(firstRows)
-    .flat()
-    .map((firstRow) => originals.get(firstRow));
+  const firstRows = boxes.map((box) => ({
+    box,
+    left: box.left,
+    top: box.top,
+    bottom: box.rows ? box.top + lineHeight : box.bottom,
+  }));
+  return flatMap(groupIntoRows(firstRows), (row) => row.map(({ box }) => box));
 }
 
 /** Sorts lines and tables as a reader follows them: down each column, then across. */
@@ -85,7 +90,7 @@ export function sortInReadingOrder(unsortedBoxes, lineHeight, depth = 0) {
   const boxes = depth === 0 ? sortByRow(unsortedBoxes, lineHeight) : unsortedBoxes;
   if (depth >= MAX_RECURSION_DEPTH) return boxes;
   const regions = [];
-  const candidates = listGutters(boxes, lineHeight).flatMap((x) =>
+  const candidates = flatMap(listGutters(boxes, lineHeight), (x) =>
     listRegions(boxes, x, lineHeight),
   );
   for (const region of candidates.sort((first, second) => second.score - first.score)) {
@@ -94,12 +99,12 @@ export function sortInReadingOrder(unsortedBoxes, lineHeight, depth = 0) {
   }
   if (regions.length === 0) return boxes;
   regions.sort((first, second) => first.start - second.start);
-  const parts = regions.flatMap(({ start, left, right }, index) => [
+  const parts = flatMap(regions, ({ start, left, right }, index) => [
     boxes.slice(regions[index - 1]?.end ?? 0, start),
     left,
     right,
   ]);
-  return [...parts, boxes.slice(regions.at(-1).end)].flatMap((part) =>
+  return flatMap([...parts, boxes.slice(regions.at(-1).end)], (part) =>
     sortInReadingOrder(part, lineHeight, depth + 1),
   );
 }

@@ -1,4 +1,5 @@
 // Tables in which the days run from top to bottom.
+import { flatMap } from '../flatMap';
 import { parseMonthHeading } from '../dates/monthHeading';
 import { parseWeekdayCell } from '../dates/names';
 import { getHeaderRole } from '../text/labels';
@@ -62,7 +63,7 @@ function assignMonths(monthLines, anchors) {
     if (index === 0 || anchor.dateCell?.day < anchors[index - 1].dateCell?.day) runs.push([]);
     runs.at(-1).push(anchor);
   });
-  return runs.flatMap((run) => {
+  return flatMap(runs, (run) => {
     const { top, bottom } = getBoundingBox(run);
     const runMonths = monthLines
       .filter((line) => line.bottom > top && line.top < bottom)
@@ -124,7 +125,7 @@ function readTable(dateColumn, lines, otherAnchors) {
   const cellsByColumn = columns.map(({ role, items }) =>
     (role === 'month' ? assignMonths : assignLinesToAnchors)(items, anchors),
   );
-  const rows = anchors.flatMap((_, rowIndex) =>
+  const rows = flatMap(anchors, (_, rowIndex) =>
     createTableRows(
       columns.map(({ role }, columnIndex) => ({
         role,
@@ -132,11 +133,11 @@ function readTable(dateColumn, lines, otherAnchors) {
       })),
     ),
   );
-  const bounds = getBoundingBox(columns.flatMap(({ items }) => items));
+  const bounds = getBoundingBox(flatMap(columns, ({ items }) => items));
   const ownHeaders = headerLines.filter(
     (line) => overlapsHorizontally(line, bounds) || columns.some(({ header }) => header === line),
   );
-  const tableLines = [...ownHeaders, ...columns.flatMap(({ items }) => items)];
+  const tableLines = [...ownHeaders, ...flatMap(columns, ({ items }) => items)];
   return {
     ...getBoundingBox(tableLines),
     rows: [createHeaderRow(ownHeaders), ...rows],
@@ -158,9 +159,12 @@ export function extractRowTables(lines) {
   ]) {
     if (usedLines.has(dateColumn.anchors[0])) continue;
     const otherAnchors = new Set(
-      dateColumns
-        .filter((column) => column !== dateColumn && (isBare(dateColumn) || !isBare(column)))
-        .flatMap(({ anchors }) => anchors),
+      flatMap(
+        dateColumns.filter(
+          (column) => column !== dateColumn && (isBare(dateColumn) || !isBare(column)),
+        ),
+        ({ anchors }) => anchors,
+      ),
     );
     const table = readTable(dateColumn, remainingLines, otherAnchors);
     if (!table) continue;

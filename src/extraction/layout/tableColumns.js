@@ -56,9 +56,11 @@ function inferRoleFromContent({ items }) {
 /** Gives each header to the column nearest to it, because headers are often centered over left-aligned cells. */
 function attachHeaders(columns, headerLines, lineHeight) {
   for (const header of headerLines) {
-    const getCost = (column) =>
-      getDistance(column, header) + Math.abs(getCenterX(column) - getCenterX(header)) / 100;
-    const column = findNearest(columns, getCost);
+    const column = findNearest(
+      columns,
+      (other) =>
+        getDistance(other, header) + Math.abs(getCenterX(other) - getCenterX(header)) / 100,
+    );
     const isCloser =
       !column.header || getDistance(column, header) < getDistance(column, column.header);
     if (isCloser && getDistance(column, header) < MAX_TITLE_DISTANCE_RATIO * lineHeight)

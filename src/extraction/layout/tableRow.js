@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { hasUnclosedBracket, removeParentheses } from '../text/brackets';
 import { parseLabel, splitMarker } from '../text/labels';
 import { containsJapanese } from '../text/patterns';
@@ -54,7 +55,9 @@ function joinCellLines({ lines, role }) {
 
 function createRow(cells) {
   const filledCells = cells.filter(({ lines }) => lines.length > 0);
-  const keptCells = ROLE_ORDER.flatMap((role) => filledCells.filter((cell) => cell.role === role));
+  const keptCells = filledCells
+    .filter(({ role }) => ROLE_ORDER.includes(role))
+    .sort((first, second) => ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role));
   const text = keptCells
     .map((cell) => {
       const prefix = ROLE_PREFIXES[cell.role] ?? '';
@@ -68,11 +71,10 @@ function createRow(cells) {
     text: text
       .replace(/^(\S*\d日) ([日月火水木金土])(?=\s|$)/, '$1($2)')
       .replace(/^(\d+月) (?=\d+日)/, '$1'),
-    printedText: filledCells
-      .flatMap(({ lines }) => lines.map((line) => line.printedText))
+    printedText: flatMap(filledCells, ({ lines }) => lines.map((line) => line.printedText))
       .filter(Boolean)
       .join(' '),
-    frame: uniteFrames(sourceCells.flatMap(({ lines }) => lines)),
+    frame: uniteFrames(flatMap(sourceCells, ({ lines }) => lines)),
     isTableRow: true,
   };
 }

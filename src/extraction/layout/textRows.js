@@ -1,4 +1,5 @@
 // Text without frames: one row a line, with tables rebuilt from tabs, bars or wide spaces.
+import { flatMap } from '../flatMap';
 import { getHeaderRole } from '../text/labels';
 import { normalizeText } from '../text/normalizeText';
 import { markDateCells } from './dateCells';
@@ -58,7 +59,7 @@ function readTableLine(rawText, { roles, separator }) {
     );
   if (!texts) return null;
   const lines = createCells(texts);
-  const starts = roles.flatMap((role, index) =>
+  const starts = flatMap(roles, (role, index) =>
     index === 0 || (role === roles[0] && role === 'date') ? [index] : [],
   );
   const rows = starts.map((start, index) =>
@@ -70,7 +71,7 @@ function readTableLine(rawText, { roles, separator }) {
     cells.some(({ role, lines: [line] }) => role === 'date' && line?.dateCell);
   const hasTitle = (cells) =>
     cells.every(({ role, lines: [line] }) => role !== 'weekday' || !line || line.text.length <= 9);
-  return hasDate(rows[0]) && hasTitle(rows[0]) ? rows.flatMap(createTableRows) : null;
+  return hasDate(rows[0]) && hasTitle(rows[0]) ? flatMap(rows, createTableRows) : null;
 }
 
 /** Reads the labelled rows below a row of dates. Returns `{ rows, lineCount }`. */
@@ -86,7 +87,7 @@ function readTimetable(rawTexts, { dayCells, separator }) {
     if (isComplete && role !== 'date')
       cellsByDay.forEach((cells, index) => cells.push(toCell(role, lines[index + 1])));
   }
-  return { rows: cellsByDay.flatMap(createTableRows), lineCount };
+  return { rows: flatMap(cellsByDay, createTableRows), lineCount };
 }
 
 export function readTextRows(text) {

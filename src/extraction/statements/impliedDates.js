@@ -66,6 +66,10 @@ export function dateWeekdayRows(statements) {
   }
 }
 
+function isAlone({ text, dateGroups }) {
+  return !/[A-Za-z]{3}|[ぁ-ヺ一-鿿]{2}/.test(text.slice(dateGroups[0].end));
+}
+
 function isUndatedLine(statement) {
   return (
     statement?.dateGroups.length === 0 &&
@@ -88,10 +92,8 @@ export function dateFurtherEvents(statements) {
       next = next.next
     )
       lines.push(next);
-    if (!isDatedRow(next) || row.dateGroups.length > 1) continue;
+    if (lines.length === 0 || !isDatedRow(next) || row.dateGroups.length > 1) continue;
     // Beside a date that is alone on its line, the adjacent line is that date's title.
-    const isAlone = ({ text, dateGroups }) =>
-      !/[A-Za-z]{3}|[ぁ-ヺ一-鿿]{2}/.test(text.slice(dateGroups[0].end));
     const isTitleFirst =
       isAlone(row) &&
       row.previous &&

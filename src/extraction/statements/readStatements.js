@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { findDateGroups } from '../dates/findDateGroups';
 import { uniteFrames } from '../layout/geometry';
 import { splitOutsideBrackets } from '../text/brackets';
@@ -12,6 +13,7 @@ import { isSentence, isTerminatedSentence, SENTENCE_BOUNDARY } from '../text/sen
 
 // Bounds the work on one statement. No real sentence or row is this long.
 const MAX_STATEMENT_LENGTH = 400;
+const LABEL_HINT = /\D:|[物品【〈《≪<[〔]|もの/;
 const STATEMENT_CHUNK = new RegExp(
   `[^]{1,${MAX_STATEMENT_LENGTH}}(?=\\s|$)|[^]{${MAX_STATEMENT_LENGTH}}`,
   'g',
@@ -28,6 +30,12 @@ const STATEMENT_CHUNK = new RegExp(
  * @property {boolean} isSentence
  * @property {boolean} startsParagraph
  * @property {object[]} dateGroups
+ * @property {?object} monthHeading The month that it announces. This and the rest are set by refiners.
+ * @property {boolean} isMasthead
+ * @property {boolean} isHeading
+ * @property {boolean} isListItem It continues the list of a supplies label.
+ * @property {boolean} isTaken It is the title of the date in the line above.
+ * @property {?object} section
  */
 
 function splitAtLabels(text) {
@@ -54,12 +62,15 @@ function splitDatedLabel(text) {
   return parseLabel(labelText) ? [text.slice(0, end), labelText] : [text];
 }
 
+function splitSentence(text) {
+  if (text.length > MAX_STATEMENT_LENGTH)
+    return flatMap(text.match(STATEMENT_CHUNK), (chunk) => splitSentence(chunk.trim()));
+  if (!LABEL_HINT.test(text)) return text || [];
+  return flatMap(splitAtLabels(text), splitDatedLabel).filter(Boolean);
+}
+
 function splitParagraph(text) {
-  return splitOutsideBrackets(text, SENTENCE_BOUNDARY)
-    .flatMap((part) => (part.length > MAX_STATEMENT_LENGTH ? part.match(STATEMENT_CHUNK) : part))
-    .flatMap(splitAtLabels)
-    .flatMap(splitDatedLabel)
-    .filter(Boolean);
+  return flatMap(splitOutsideBrackets(text, SENTENCE_BOUNDARY), splitSentence);
 }
 
 function readLabel(body) {
@@ -91,7 +102,7 @@ export function readStatements(paragraphs) {
       end = start + part.length;
       const { marker, body } = splitMarker(part);
       const label = readLabel(body);
-      const text = (label ? label.value : body).replace(/(?<=[a-z\d)]{2})[.!]+$/, '');
+      const text = (label ? label.value : body).replace(/[.!]+$(?<=[a-z\d)]{2}[.!]+)/, '');
       const hasFullStop = /[。.!]/.test(paragraph.text.slice(end - 1, end + 1));
       statements.push({
         index: statements.length,
@@ -105,11 +116,17 @@ export function readStatements(paragraphs) {
         sizeRatio: paragraph.lines[0].sizeRatio ?? 1,
         frame: getFrame(paragraph, start, end),
         dateGroups: findDateGroups(text),
+        previous: statements.at(-1),
+        next: undefined,
+        monthHeading: null,
+        isMasthead: false,
+        isHeading: false,
+        isListItem: false,
+        isTaken: false,
+        section: null,
       });
     }
   }
-  statements.forEach((statement, index) =>
-    Object.assign(statement, { previous: statements[index - 1], next: statements[index + 1] }),
-  );
+  for (const statement of statements) statement.next = statements[statement.index + 1];
   return statements;
 }

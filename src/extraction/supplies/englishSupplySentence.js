@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { maskBrackets } from '../text/brackets';
 import { compilePattern, findMatches, getMatchEnd } from '../text/patterns';
 import { BRING_VERBS, LIST_TERMINATORS, NEGATIONS } from '../vocabulary/en/supplies';
@@ -17,7 +18,7 @@ export function readEnglishSupplies(text) {
   const required = REQUIREMENT.exec(text);
   const requiredItems = required ? splitSupplyList(required[1]) : [];
   if (requiredItems.some(isKnownSupply)) return requiredItems;
-  return findMatches(REQUEST, text).flatMap((match) => {
+  return flatMap(findMatches(REQUEST, text), (match) => {
     const before = text.slice(0, match.index);
     if (NEGATION.test(before) || /\b(?:we|I|no) $/i.test(before)) return [];
     const rest = text.slice(getMatchEnd(match));

@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { EVENT_NOUNS } from '../vocabulary/ja/events';
 import { maskBrackets } from '../text/brackets';
 import { compilePattern, findMatches, getMatchEnd } from '../text/patterns';
@@ -40,7 +41,7 @@ export function readJapaneseSupplies(sentence, nextSentence) {
   if (definition) return splitSupplyList(definition[1]);
   const maskedText = maskBrackets(text);
   let start = 0;
-  return findMatches(REQUEST, maskedText).flatMap((match) => {
+  return flatMap(findMatches(REQUEST, maskedText), (match) => {
     const items = readItemsBefore(text, maskedText, start, match.index);
     start = getMatchEnd(match);
     if (NEGATION.test(text.slice(match.index))) return [];

@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import { maskTimes } from '../times/findTimes';
 import { containsJapanese, findMatches } from '../text/patterns';
 import { EVENT_NAME } from '../vocabulary';
@@ -17,11 +18,12 @@ function readRequest(sentence, nextText = '') {
   const outerItems = read(text.replace(/\([^()]*(?:持参|\bBYO|\bbring)[^()]*\)/gi, ''), nextText);
   return outerItems.length > 0
     ? outerItems
-    : findMatches(PARENTHESIZED, text).flatMap((match) => read(match[1], ''));
+    : flatMap(findMatches(PARENTHESIZED, text), (match) => read(match[1], ''));
 }
 
 /** Reads "遠足(弁当)" and a row's further cells, where only known things count as supplies. */
 function readRowSupplies(text) {
+  if (/^\uE001\s?[^\s(]*$/.test(text)) return [];
   const bracketedTexts = findMatches(PARENTHESIZED, text).map((match) => match[1]);
   const laterCells = text
     .replace(/^[\uE001\s]+/, '')

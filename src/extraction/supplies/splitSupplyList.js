@@ -1,3 +1,4 @@
+import { flatMap } from '../flatMap';
 import {
   balanceParentheses,
   maskBrackets,
@@ -51,15 +52,17 @@ function cleanItem(item) {
 /** Splits a list into its items. Bracketed text stays whole, and negated items are left out. */
 export function splitSupplyList(text) {
   const parts = splitOutsideBrackets(text, SEPARATOR);
-  return parts
-    .filter((part) => !NEGATED_ITEM.test(maskBrackets(part)) && !isSentence(part))
-    .flatMap((part) =>
-      splitOutsideBrackets(
-        part,
-        containsJapanese(part) ? JAPANESE_CONJUNCTION : ENGLISH_CONJUNCTION,
-      ),
-    )
-    .flatMap((part) => splitAtSpaces(part, parts.length > 1))
+  return flatMap(
+    flatMap(
+      parts.filter((part) => !NEGATED_ITEM.test(maskBrackets(part)) && !isSentence(part)),
+      (part) =>
+        splitOutsideBrackets(
+          part,
+          containsJapanese(part) ? JAPANESE_CONJUNCTION : ENGLISH_CONJUNCTION,
+        ),
+    ),
+    (part) => splitAtSpaces(part, parts.length > 1),
+  )
     .map(cleanItem)
     .filter(
       (item) =>

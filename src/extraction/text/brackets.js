@@ -5,6 +5,7 @@ const MASK_CHARACTER = '\uE000';
 
 /** Hides bracketed text without moving any index, so that patterns match outside brackets only. */
 export function maskBrackets(text) {
+  if (!/[(「『]/.test(text)) return text;
   return text.replace(
     BRACKETED_TEXT,
     (match) => match[0] + MASK_CHARACTER.repeat(match.length - 2) + match.at(-1),
@@ -15,11 +16,12 @@ export function maskBrackets(text) {
 export function splitOutsideBrackets(text, separator) {
   const parts = [];
   let start = 0;
-  for (const match of findMatches(separator, maskBrackets(text))) {
-    parts.push(text.slice(start, match.index));
-    start = getMatchEnd(match);
+  for (const match of [...findMatches(separator, maskBrackets(text)), null]) {
+    const part = text.slice(start, match?.index).trim();
+    if (part) parts.push(part);
+    if (match) start = getMatchEnd(match);
   }
-  return [...parts, text.slice(start)].map((part) => part.trim()).filter(Boolean);
+  return parts;
 }
 
 export function removeParentheses(text) {

@@ -15,7 +15,7 @@ const DATE_OR_TIME = new RegExp(
   'g',
 );
 const NUMERALS = new RegExp(NUMERAL, 'g');
-const NUMERAL_WITH_UNIT = new RegExp(`[${DIGITS}十][月日時]`);
+export const KANJI_NUMERAL_HINT = new RegExp(`[${DIGITS}十][月日時]`);
 
 function parseNumeral(numeral) {
   if (!numeral.includes('十')) return [...numeral].map((digit) => DIGITS.indexOf(digit)).join('');
@@ -24,7 +24,6 @@ function parseNumeral(numeral) {
 }
 
 /** Rewrites the kanji numerals of dates and times as digits. */
-export function convertKanjiNumerals(text) {
-  if (!NUMERAL_WITH_UNIT.test(text)) return text;
-  return text.replace(DATE_OR_TIME, (match) => match.replace(NUMERALS, parseNumeral));
-}
+export const KANJI_NUMERAL_RULES = [
+  [DATE_OR_TIME, (match) => match.replace(NUMERALS, parseNumeral)],
+];

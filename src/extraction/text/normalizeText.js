@@ -1,4 +1,4 @@
-import { convertKanjiNumerals } from './kanjiNumerals';
+import { KANJI_NUMERAL_HINT, KANJI_NUMERAL_RULES } from './kanjiNumerals';
 import { compilePattern, containsJapanese, JAPANESE, KANJI } from './patterns';
 
 const WEEKDAY = '[日月火水木金土]';
@@ -26,13 +26,8 @@ const SPACED_OUT_WORD = compilePattern('g')`
   [${JAPANESE}](?: [${JAPANESE}])+(?![${JAPANESE}])`;
 const WEEKDAY_HEADER = new RegExp(`^${WEEKDAY}(?: ${WEEKDAY})+$`);
 
-const JAPANESE_RULES = [
+const SPACED_OUT_WORD_RULES = [
   [SPACED_OUT_WORD, (word) => (WEEKDAY_HEADER.test(word) ? word : word.replace(/ /g, ''))],
-  [/曰/g, '日'],
-  [/(?<=[ァ-ヺ])[一-](?=[ァ-ヺ])/g, 'ー'],
-  [compilePattern('g')`(?<![ァ-ヺぁ-ゖ])ー(?=[${KANJI}])(?<![\d)]ー)`, '一'],
-  [/(?<=\d)[Oo〇](?=[\d月日時分:])|(?<=\d:\d?)[Oo]/g, '0'],
-  [/(?<![A-Za-z])[lI](?=\d? ?[月日時]|\d[:/(])|(?<=[\d月])[lI](?=[\d月日(])/g, '1'],
 ];
 
 const KANA_DATE_WORDS = {
@@ -46,11 +41,23 @@ const KANA_DATE_WORDS = {
   ど: '土',
 };
 
-const JAPANESE_DATE_RULES = [
+const LOOKALIKE_RULES = [
+  [/曰/g, '日'],
+  [/(?<=[ァ-ヺ])[一-](?=[ァ-ヺ])/g, 'ー'],
+  [compilePattern('g')`(?<![ァ-ヺぁ-ゖ\d)])ー(?=[${KANJI}])`, '一'],
+  [/(?<=\d)[Oo〇](?=[\d月日時分:])|(?<=\d:\d?)[Oo]/g, '0'],
+  [/(?<![A-Za-z])[lI](?=\d? ?[月日時]|\d[:/(])|(?<=[\d月])[lI](?=[\d月日(])/g, '1'],
+  [/(?<=[\d日)])[ー一](?=\d{1,2}[日月/:時(])/g, '~'],
+];
+
+const KANA_DATE_RULES = [
   [
-    /(?<=\d ?)(?:がつ|にち)|(?<=(?:[\d日]|にち) ?\()(?:にち|げつ|か|すい|もく|きん|ど)(?=(?:ようび)?\))(?:ようび)?/g,
+    /(?<=\d ?)(?:がつ|にち)|(?<=(?:[\d日]|にち) ?\()(?:にち|げつ|か|すい|もく|きん|ど)(?:ようび)?(?=\))/g,
     (word) => KANA_DATE_WORDS[word.replace('ようび', '')],
   ],
+];
+
+const DATE_SPACE_RULES = [
   [/(?<![\d/:.])([12]) ?(0) ?(\d) ?(\d)(?= ?[年・./])/g, '$1$2$3$4'],
   [/(?<=月 ?[1-3]) (?=\d ?日)|(?<=(?:^|年 ?)1) (?=[0-2] ?月)|(?<=^[1-3]) (?=\d ?日 ?\()/g, ''],
   [
@@ -59,13 +66,16 @@ const JAPANESE_DATE_RULES = [
   ],
   [/(?<=令和|平成|\d月(?= \d{1,2}(?:日|\())|\d年(?= \d{1,2}月)|\d時(?= \d{1,2}分)|午[前後]) /g, ''],
   [/(?<=\d) ?([/:]) ?(?=\d{1,2}(?![\d日月]))/g, '$1'],
+];
+
+// Every spelling of a date's weekday becomes (月), also when OCR lost a bracket.
+const WEEKDAY_RULES = [
   [
     /(?<=[\d日]) ?[([〈<【{] ?([日月火水木金土])(?:曜日?)?(?: ?[・、,/]? ?[祝休]日?)? ?[)\]〉>】}]/g,
     '($1)',
   ],
-  [/(?<=\d日|\/\d{1,2}) ?(?:([日月火水木金土])(?:曜日?|\)|(?=\s|$)))/g, '($1)'],
+  [/(?<=\d日|\/\d{1,2}) ?([日月火水木金土])(?:曜日?|\)|(?=\s|$))/g, '($1)'],
   [/(?<=[\d日]) ?\(([日月火水木金土])(?![)曜])(?![^()\s]{0,12}\))/g, '($1)'],
-  [/(?<=[\d日)])[ー一](?=\d{1,2}[日月/:時(])/g, '~'],
 ];
 
 const ENGLISH_RULES = [
@@ -74,19 +84,35 @@ const ENGLISH_RULES = [
   [/\b[lI](?=\d(?:\b|th))|(?<=\b\d)l(?=\b|st|th)/g, '1'],
 ];
 
-function applyRules(text, rules) {
-  return rules.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+// Each step's `hint` is a cheap test that lets most lines skip its rules.
+const UNICODE_STEPS = [{ hint: /[①-⒇❶-➉㊊-㊐]/, rules: MARKER_RULES }];
+const COMMON_STEPS = [
+  { hint: /[\u00AD\u200B-\u2060\uFEFF\uFE0F〜∼−|│*]| {2}/, rules: CHARACTER_RULES },
+];
+const JAPANESE_STEPS = [
+  { hint: /(?:^|[^ぁ-鿿])[^ -~] /, rules: SPACED_OUT_WORD_RULES },
+  { hint: /[曰一ーOo〇lI-]/, rules: LOOKALIKE_RULES },
+  { hint: KANJI_NUMERAL_HINT, rules: KANJI_NUMERAL_RULES },
+  { hint: /\d ?(?:がつ|にち)|\([ぁ-ゖ]{1,5}\)/, rules: KANA_DATE_RULES },
+  { hint: /\d | \d/, rules: DATE_SPACE_RULES },
+  { hint: /\d[ 日([〈<【{]*[日月火水木金土]/, rules: WEEKDAY_RULES },
+];
+const ENGLISH_STEPS = [{ hint: /\d(?: [snrt]|[:.]?[Ol])|[lI]\d/, rules: ENGLISH_RULES }];
+
+function applySteps(text, steps) {
+  let result = text;
+  for (const { hint, rules } of steps) {
+    if (!hint.test(result)) continue;
+    for (const [pattern, replacement] of rules) result = result.replace(pattern, replacement);
+  }
+  return result;
 }
 
 /** Returns one line in the single spelling that parsers expect. A tab separates cells. */
 export function normalizeText(rawText) {
-  if (/^\d+(?::\d+)?$/.test(rawText)) return rawText;
-  const text = applyRules(applyRules(rawText, MARKER_RULES).normalize('NFKC'), CHARACTER_RULES);
-  if (!containsJapanese(text))
-    return (/\d/.test(text) ? applyRules(text, ENGLISH_RULES) : text).trim();
-  const japaneseText = convertKanjiNumerals(applyRules(text.trim(), JAPANESE_RULES));
-  return /\d/.test(japaneseText) ? applyRules(japaneseText, JAPANESE_DATE_RULES) : japaneseText;
+  const text = applySteps(
+    applySteps(rawText, UNICODE_STEPS).normalize('NFKC'),
+    COMMON_STEPS,
+  ).trim();
+  return applySteps(text, containsJapanese(text) ? JAPANESE_STEPS : ENGLISH_STEPS);
 }

@@ -19,6 +19,14 @@ export function compilePattern(flags = '') {
     new RegExp(String.raw(strings, ...values).replace(/\n\s*/g, ''), flags);
 }
 
+/**
+ * Like `compilePattern('i')`, for a test of how a text ends. The pattern is matched backward from
+ * the end once, instead of forward from every index.
+ */
+export function compileEnding(strings, ...values) {
+  return new RegExp(`$(?<=${compilePattern()(strings, ...values).source})`, 'i');
+}
+
 /** Returns every match of a global `pattern`. Unlike `matchAll`, it does not clone the pattern. */
 export function findMatches(pattern, text) {
   const matches = [];

@@ -12,11 +12,14 @@ const MIN_TERMINATED_WORD_COUNT = 7;
 const LOWERCASE_WORDS = /(?: [a-z]+\b.*?){3}/;
 
 export const SENTENCE_BOUNDARY = compilePattern('g')`
-  。|(?<=[すねよういんたか])[!?]+(?![」』)])|\s?(?=※)(?<=.)(?!^)※
-  |(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]+"?\s+(?=["A-Z])`;
+  。|(?<=[すねよういんたか])[!?]+(?![」』)])|(?!^)※
+  |(?=[.!?])(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]+"?\s+(?=["A-Z])`;
 
 export function countWords(text) {
-  return text.split(' ').length;
+  let wordCount = 1;
+  for (let index = text.indexOf(' '); index >= 0; index = text.indexOf(' ', index + 1))
+    wordCount += 1;
+  return wordCount;
 }
 
 function isTitleCase(text) {

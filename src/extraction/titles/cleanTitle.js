@@ -1,7 +1,7 @@
 import { MONTHS } from '../vocabulary/en/grammar';
 import { balanceParentheses } from '../text/brackets';
 import { BULLETS } from '../text/labels';
-import { compilePattern } from '../text/patterns';
+import { compilePattern, JAPANESE } from '../text/patterns';
 import { AUDIENCE, GENERIC_HEADING, MASTHEAD_WORD, NOTICE_SUFFIX } from '../vocabulary';
 
 const DECORATION = String.raw`[\s${BULLETS}※#【】〈〉《》≪≫<>[\]~:;,、。./!?=→@&–_-]|[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF]`;
@@ -9,6 +9,7 @@ const EDGE_DECORATION = compilePattern(
   'g',
 )`^(?:${DECORATION}|\))+|(?<!${DECORATION})(?:${DECORATION}|\()+$`;
 const MONTH_ONLY = compilePattern('i')`^(?:(?:\S+年 ?)?\d+月|${MONTHS}(?: \d{4})?)$`;
+const PLAIN_TITLE = compilePattern()`^(?:[${JAPANESE}\w]+|[A-Za-z]+(?: [A-Za-z]+)+)$`;
 const MAX_QUALIFIER_LENGTH = 10;
 
 function isQualifier(text) {
@@ -20,6 +21,7 @@ function isQualifier(text) {
 
 /** Trims decoration and drops bracketed notes, except for a grade or class. */
 export function cleanTitle(text) {
+  if (PLAIN_TITLE.test(text)) return text;
   const title = balanceParentheses(text.replace(EDGE_DECORATION, ''))
     .replace(/ ?\(([^()]*)\)/g, (match, note) => (isQualifier(note) ? match : ' '))
     .replace(/[【】〈〉《》]|\s+/g, ' ')

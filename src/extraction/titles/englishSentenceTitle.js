@@ -1,5 +1,6 @@
+import { flatMap } from '../flatMap';
 import { removeParentheses } from '../text/brackets';
-import { compilePattern, findMatches, getMatchEnd } from '../text/patterns';
+import { compileEnding, compilePattern, findMatches, getMatchEnd } from '../text/patterns';
 import { PLACE } from '../vocabulary';
 import * as en from '../vocabulary/en/events';
 import { FUNCTION_WORDS, MONTHS, WEEKDAYS } from '../vocabulary/en/grammar';
@@ -22,10 +23,10 @@ const PURPOSE = compilePattern(
 )`^ (?:for|about|on) (?:the )?${CONTENT_WORD}(?: ${CONTENT_WORD})*`;
 const VISIT =
   /\b(?:visit(?:ing)?|(?:go|going|travel(?:l?ing)?|walk(?:ing)?|head(?:ing)?) to) ((?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?:local )?(?:zoo|museum|library|farm|park|theat(?:re|er)|aquarium|beach|church)))/;
-const EVENT_ENDING = pattern`\b${en.EVENT_NOUNS}s?$`;
-const DEADLINE_ENDING = pattern`\b${en.DEADLINE_NOUNS}s?$`;
+const EVENT_ENDING = compileEnding`\b${en.EVENT_NOUNS}s?`;
+const DEADLINE_ENDING = compileEnding`\b${en.DEADLINE_NOUNS}s?`;
 const DEADLINE_PAIR = pattern`\b(?:${CONTENT_WORD} )?${en.DEADLINE_NOUNS}s? (?:and|&) (?:${CONTENT_WORD} )?${en.DEADLINE_NOUNS}s?\b`;
-const EVENT_VERB = pattern`\b${en.EVENT_VERBS} (?:(?:an?|the|our|their|its|annual) )*$`;
+const EVENT_VERB = compileEnding`\b${en.EVENT_VERBS} (?:(?:an?|the|our|their|its|annual) )*`;
 const EVENT_PREDICATE = pattern`^ ${en.EVENT_PREDICATES}\b`;
 const DEADLINE_VERB =
   /\b(?:return|submit|complete|sign|pay|send(?: in)?|hand in|order|book) (?:\w+ ){0,2}$/i;
@@ -65,7 +66,8 @@ function scoreEventPhrase(name, before, after) {
  */
 export function listEnglishNames(sentence, isDeadline) {
   const text = removeParentheses(sentence);
-  const names = [...findMatches(PHRASE, text), ...findMatches(PROPER_NAME, text)].flatMap(
+  const names = flatMap(
+    [...findMatches(PHRASE, text), ...findMatches(PROPER_NAME, text)],
     (match) => {
       const name = match[0].replace(LEADING_STOP_WORDS, '');
       if (NON_EVENT.test(name)) return [];

@@ -1,6 +1,13 @@
+import { flatMap } from '../flatMap';
 import { isKnownSupply } from '../supplies/splitSupplyList';
 import { removeParentheses } from '../text/brackets';
-import { compilePattern, findMatches, getMatchEnd, HIRAGANA } from '../text/patterns';
+import {
+  compileEnding,
+  compilePattern,
+  findMatches,
+  getMatchEnd,
+  HIRAGANA,
+} from '../text/patterns';
 import { AUDIENCE, PLACE } from '../vocabulary';
 import * as ja from '../vocabulary/ja/events';
 import { DEADLINE_WORDS } from '../vocabulary/ja/grammar';
@@ -16,8 +23,8 @@ const WORD_OR_BOUNDARY = compilePattern('g')`
 const MODIFIER = pattern`^.*(?:[^${HIRAGANA}](?:する|した|される|れる|いる|う|く|ちに待った|しい|な)|ている|ていた|いただく|する)(?=[^${HIRAGANA}]|お)(?!会|式)`;
 const LEADING_WORDS =
   /^(?:の|[はもに](?![ぁ-ゖ])|いよいよ|また|なお|さて|そして|(?:今年度?|本年度?|毎年|恒例|次回|今回|来週|今週|今月|来月|[^の]*最後|[^の]*最初|初めて|はじめて|本校|本園|下|下記|別紙|同封|添付|次|予定)の|毎年|(?:下記|次|以下|標記|左記)の(?:とおり|通り|よう)|とおり)+/;
-const EVENT_ENDING = pattern`${ja.EVENT_NOUNS}[」』]?$`;
-const DEADLINE_ENDING = pattern`${ja.DEADLINE_NOUNS}[」』]?$`;
+const EVENT_ENDING = compileEnding`${ja.EVENT_NOUNS}[」』]?`;
+const DEADLINE_ENDING = compileEnding`${ja.DEADLINE_NOUNS}[」』]?`;
 const DEADLINE_SUFFIX = pattern`の?(?:提出)?${DEADLINE_WORDS}日?$`;
 const SUBJECT = pattern`(?:^|の)${ja.SUBJECTS}(?:の(?:授業|学習|時間)|の?「.*」|の)?$`;
 const APPLICANT = /^[^、をに]+[をにへ][^、を]{0,12}(?:方|ご家庭|場合)は/;
@@ -123,7 +130,7 @@ function scoreDeadlinePhrase(name, { text, following }) {
  * In `sentence`, U+E001 stands for each date and time.
  */
 export function listJapaneseNames(sentence, isDeadline) {
-  return joinPhrases(splitPhrases(removeParentheses(sentence))).flatMap((phrase) => {
+  return flatMap(joinPhrases(splitPhrases(removeParentheses(sentence))), (phrase) => {
     const name = trimPhrase(isDeadline ? phrase.text.replace(DEADLINE_SUFFIX, '') : phrase.text);
     if (
       name === '' ||

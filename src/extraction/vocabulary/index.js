@@ -1,5 +1,5 @@
 // Patterns that combine both languages. A page may mix them, so no parser selects a language.
-import { compilePattern } from '../text/patterns';
+import { compileEnding, compilePattern } from '../text/patterns';
 import * as enEvents from './en/events';
 import * as enGrammar from './en/grammar';
 import * as enLabels from './en/labels';
@@ -28,8 +28,8 @@ export const RAIN_WORD = compileWords(jaGrammar.RAIN_WORDS, enGrammar.RAIN_WORDS
 export const RECEPTION_WORD = compileWords(jaGrammar.RECEPTION_WORDS, enGrammar.RECEPTION_WORDS);
 export const START_WORD = compileWords(jaGrammar.START_WORDS, enGrammar.START_WORDS);
 
-export const EVENT_NAME = pattern`${jaEvents.EVENT_NOUNS}(?:[」』\s(・、]|$)|\b${enEvents.EVENT_NOUNS}s?\b`;
-export const DEADLINE_NAME = pattern`(?:${jaEvents.DEADLINE_NOUNS}|\b${enEvents.DEADLINE_NOUNS}s?)$`;
+export const EVENT_NAME = pattern`(?:[」』\s(・、]|$)(?<=${jaEvents.EVENT_NOUNS}[」』\s(・、]?)|\b(?=[a-z])${enEvents.EVENT_NOUNS}s?\b`;
+export const DEADLINE_NAME = compileEnding`(?:${jaEvents.DEADLINE_NOUNS}|\b${enEvents.DEADLINE_NOUNS}s?)`;
 export const LESSON = pattern`^${jaEvents.SUBJECTS}$`;
 export const OVERNIGHT_EVENT =
   /泊|旅行|合宿|林間|臨海|キャンプ|移動教室|\b(?:camp|residential|overnight)\b/i;
@@ -38,7 +38,7 @@ export const ROUTINE_DAY =
   /^(?:(?:通常|平常)(?:授業|日課|保育|どおり)|(?:regular|normal) (?:classes|day|school.*))$/i;
 export const AUDIENCE = pattern`^(?:${jaEvents.AUDIENCES}(?:のみ|対象)?|${enEvents.AUDIENCES}(?: only)?)$`;
 export const PLACE = pattern`
-  ${jaEvents.PLACE_NOUNS}$|^(?:(?:in|at) )?(?:the )?(?:school |main |sports )?${enEvents.PLACE_NOUNS}$`;
+  $(?<=${jaEvents.PLACE_NOUNS})|^(?:(?:in|at) )?(?:the )?(?:school |main |sports )?${enEvents.PLACE_NOUNS}$`;
 export const PUBLIC_HOLIDAY = pattern`^${jaEvents.PUBLIC_HOLIDAYS}$|${enEvents.PUBLIC_HOLIDAYS}`;
 
 export const BIRTHDAY_HEADING =
@@ -50,6 +50,6 @@ export const MASTHEAD_WORD = pattern`${jaLabels.MASTHEAD_WORDS}|${enLabels.MASTH
 export const NOTICE_SUFFIX = pattern`(?:${jaLabels.NOTICE_SUFFIXES}|${enLabels.NOTICE_SUFFIXES})$`;
 export const REPLY_SLIP_MARKER = pattern`${jaLabels.REPLY_SLIP_MARKERS}|${enLabels.REPLY_SLIP_MARKERS}`;
 
-export const SUPPLY_NAME = pattern`
-  (?:${jaSupplies.SUPPLY_NOUNS} ?(?:\d+[^\d\s]{1,2}|など|等)?|\b${enSupplies.SUPPLY_NOUNS}(?:e?s)?)$`;
+export const SUPPLY_NAME = compileEnding`
+  (?:${jaSupplies.SUPPLY_NOUNS} ?(?:\d+[^\d\s]{1,2}|など|等)?|\b${enSupplies.SUPPLY_NOUNS}(?:e?s)?)`;
 export const EMPTY_VALUE = pattern`^(?:${jaSupplies.EMPTY_VALUES}|${enSupplies.EMPTY_VALUES})$`;

@@ -17,6 +17,7 @@ const LEADING_DAY = /^(\d{1,2})(?: ?[-–~&・,] ?\d{1,2})?(?=\s|:\s|$)/;
  * weekday is weak, and counts only in an ascending run of rows.
  */
 export function parseBareDays(text) {
+  if (!/^(?:\d{1,2}(?:[\s:(~&・,–-]|月? |$)|\S+ \d)/.test(text)) return [];
   const withMonth = MONTH_DAY_AND_WEEKDAY.exec(text);
   if (withMonth) {
     const [month, day] = [Number(withMonth[1]), Number(withMonth[2])];

@@ -14,6 +14,7 @@ import { getMatchEnd } from '../../text/patterns';
  * @property {boolean} [isDayFirst] The day is printed before the month.
  * @property {boolean} [isWeak] It is a date only when listed with another date.
  * @property {boolean} [isBare] It is a number alone at the start of a row.
+ * @property {boolean} isRangeEnd
  * @property {number} [eraYear] A year without its era's name.
  * @property {number} [monthOffset] Months from the issue date.
  * @property {number} [weekOffset] Weeks from the issue date.
@@ -23,6 +24,22 @@ import { getMatchEnd } from '../../text/patterns';
 
 /** @returns {DateToken} */
 export function createToken(match, parts) {
-  const span = { start: match.index, end: getMatchEnd(match) };
-  return { ...span, year: null, month: null, day: null, weekday: null, ...parts };
+  // Listing every part gives all tokens one shape, which keeps reading them fast.
+  return {
+    start: parts.start ?? match.index,
+    end: getMatchEnd(match),
+    year: parts.year ?? null,
+    month: parts.month ?? null,
+    day: parts.day ?? null,
+    weekday: parts.weekday ?? null,
+    isOrderAmbiguous: parts.isOrderAmbiguous,
+    isDayFirst: parts.isDayFirst,
+    isWeak: parts.isWeak,
+    isBare: parts.isBare,
+    isRangeEnd: false,
+    eraYear: parts.eraYear,
+    monthOffset: parts.monthOffset,
+    weekOffset: parts.weekOffset,
+    dayOffset: parts.dayOffset,
+  };
 }

@@ -17,6 +17,9 @@ const MONTH_FIRST = pattern`${LEADING_WEEKDAY}?\b(${MONTHS})\.? ?(?:the )?${DAY}
 const DAY_ONLY = pattern`
   ${LEADING_WEEKDAY}${DAY}|(?<=\b(?:on|by|until|from) )the (\d{1,2})${ORDINAL_SUFFIXES}(?! (?:grade|day|of|floor|time|year|annual))
   |^(\d{1,2})${ORDINAL_SUFFIXES}(?=\s?[-–:\t&,]| (?!grade|day|place|annual|and \d\w+ grade)|$)`;
+const DATE_WORD = compilePattern(
+  'i',
+)`${MONTHS}\b|${MONTHS}\d|\b${WEEKDAYS}\b|\d${ORDINAL_SUFFIXES}`;
 const NUMBERED_NOUN = compilePattern('i')`\b${NUMBERED_NOUNS} $`;
 
 function createFullToken(match, monthName, dayText, isDayFirst) {
@@ -38,6 +41,7 @@ function isDayFirstDate(match, text) {
 
 /** Parses "Friday 12th of June", "Friday, June 12" and "Friday 12th". */
 export function parseEnglishDates(text) {
+  if (!DATE_WORD.test(text)) return [];
   return [
     ...findMatches(DAY_FIRST, text)
       .filter((match) => isDayFirstDate(match, text))

@@ -8,16 +8,17 @@ const PATTERN = compilePattern('g')`
   (?:\((${JAPANESE_WEEKDAY})\))?`;
 
 function parseYear(eraName, yearText) {
-  if (!yearText) return {};
-  if (eraName) return { year: parseEraYear(eraName, yearText) };
-  return yearText.length === 4 ? { year: Number(yearText) } : { eraYear: Number(yearText) };
+  if (eraName) return parseEraYear(eraName, yearText);
+  return yearText?.length === 4 ? Number(yearText) : null;
 }
 
 /** Parses 5月12日, with an optional year and weekday. */
 export function parseJapaneseDates(text) {
+  if (!text.includes('月')) return [];
   return findMatches(PATTERN, text).map((match) =>
     createToken(match, {
-      ...parseYear(match[1], match[2]),
+      year: parseYear(match[1], match[2]),
+      eraYear: !match[1] && match[2]?.length < 4 ? Number(match[2]) : undefined,
       month: Number(match[3]),
       day: Number(match[4]),
       weekday: parseWeekday(match[5]),

@@ -22,6 +22,7 @@ function hasDateContext(match, text) {
 
 /** Parses a day without a month: 12日(月), 12(月), 来月5日 and, where context allows, 12日. */
 export function parseJapaneseDays(text) {
+  if (!/\d[日(]/.test(text)) return [];
   return findMatches(PATTERN, text).map((match) =>
     createToken(match, {
       day: Number(match[2]),

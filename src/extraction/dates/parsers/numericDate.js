@@ -1,3 +1,4 @@
+import { flatMap } from '../../flatMap';
 import { EVENT_NAME } from '../../vocabulary';
 import { compilePattern, containsJapanese, findMatches, getMatchEnd } from '../../text/patterns';
 import * as en from '../../vocabulary/en/grammar';
@@ -67,12 +68,16 @@ function parseYearless(match, text) {
 /** Parses 2027/5/12, R9.5.12, 12/5/27, 5/12 and 5.12(水). */
 export function parseNumericDates(text) {
   if (!/\d ?[./・-] ?\d/.test(text)) return [];
+  const yearlessTokens = flatMap(findMatches(YEARLESS, text), (match) =>
+    parseYearless(match, text),
+  );
+  if (!/[./・年-] ?\d{1,2} ?[./・-]/.test(text)) return yearlessTokens;
   return [
     ...findMatches(YEAR_FIRST, text).map(parseYearFirst),
     ...findMatches(YEAR_LAST, text)
       // 2-11-15 is a street address in Japanese text.
       .filter((match) => match[3] !== '-' || !containsJapanese(text))
       .map(parseYearLast),
-    ...findMatches(YEARLESS, text).flatMap((match) => parseYearless(match, text)),
+    ...yearlessTokens,
   ];
 }

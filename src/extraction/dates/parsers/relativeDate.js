@@ -12,7 +12,8 @@ const ENGLISH_DAY = /\b(?:(tomorrow)|tonight|(?<=due )today)\b/gi;
 const ENGLISH_WEEK =
   /(?:\b(this coming|this|next|by|due|on) |(?<=^|: )(?=\w+ (?:is|will be) ))((?:mon|tues|wednes|thurs|fri|satur|sun)day)\b(?!'s)( next week)?/gi;
 const RECURRENCE = /毎週|隔週|毎月|\b(?:every|each (?:week|\w+day)|weekly)\b/i;
-const RELATIVE_WORD = /[明本今]日|明後日|あ(?:した|す|さって)|曜|tomorrow|tonight|day\b/i;
+const RELATIVE_WORD =
+  /[明本今後]日|あ(?:した|す|さって)|曜|tomorrow|tonight|(?:mon|tues|nes|thurs|fri|tur|sun|to)day/i;
 
 function getEnglishWeekOffset(match) {
   return match[3] || match[1]?.toLowerCase() === 'next' ? 1 : undefined;
