@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
@@ -9,6 +10,8 @@ import { useServices } from '../../hooks/useServices';
 import { selectExportStatus } from '../../state/selectors/googleSelectors';
 import { exportEvent } from '../../state/thunks/googleThunks';
 
+// On a narrower screen the icon would make the row's Japanese title wrap.
+const MIN_WIDTH_FOR_RETRY_ICON = 360;
 const APPEARANCE_BY_STATUS = {
   unavailable: {},
   none: { action: 'add' },
@@ -23,6 +26,7 @@ const APPEARANCE_BY_STATUS = {
 export default function GoogleExportRow({ event }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { width } = useWindowDimensions();
   const { googleAuth } = useServices();
   const exportStatus = useSelector((state) => selectExportStatus(state, event));
   const [requestExport, isBusy] = useAsyncAction(() => dispatch(exportEvent(event.id)));
@@ -42,7 +46,7 @@ export default function GoogleExportRow({ event }) {
         <Button
           isSmall
           variant="tonal"
-          icon={action === 'retry' ? 'refresh' : undefined}
+          icon={action === 'retry' && width >= MIN_WIDTH_FOR_RETRY_ICON ? 'refresh' : undefined}
           label={t(`google.actions.${action}.label`)}
           aria-label={t(`google.actions.${action}.accessibleName`)}
           isBusy={isBusy}
