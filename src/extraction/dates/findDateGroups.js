@@ -29,8 +29,11 @@ function parseTokens(text) {
     ? [...parseJapaneseDates(text), ...parseJapaneseDays(text)]
     : parseEnglishDates(text);
   const tokens = [...wordTokens, ...parseNumericDates(text)];
-  const bareTokens = parseBareDays(text).filter(
-    ({ isBare, end }) => !isBare || tokens.every(({ start }) => start >= end),
+  const bareTokens = parseBareDays(text).filter((bare) =>
+    tokens.every(
+      ({ start, end }) =>
+        start >= bare.end || end <= bare.start || (!bare.isBare && end <= bare.end),
+    ),
   );
   return [...tokens, ...bareTokens];
 }

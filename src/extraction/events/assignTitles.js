@@ -6,7 +6,7 @@ import { DEADLINE_NAME, DEADLINE_WORD, EVENT_NAME, GENERIC_HEADING } from '../vo
 import { findContextTitle, isNearHeading, takeTitleFromNextLine } from './contextTitle';
 import { createTitle, TITLE_SOURCE } from './title';
 
-const ROW_START = /^\uE001(?:\t| ?[-–:] ?| (?![a-zにはのかまよ]))/;
+const ROW_START = /^\uE001(?: ?\([^()]*\))?(?:\t| ?[-–:] ?| (?![a-zにはのかまよ]))/;
 const DEADLINE_ACTION = /提出|申し?込み?|回答|支払い?|日|date|by/gi;
 const DEADLINE_SUFFIXES = { ja: '締切', en: 'deadline' };
 
@@ -92,7 +92,16 @@ function chooseTitle(mention) {
   if (isSentence) return chooseSentenceTitle(mention);
   if (label) return findContextTitle(mention);
   const isEmptyRow = isTableRow || dateGroups.length > 1;
-  return isEmptyRow ? null : (takeTitleFromNextLine(mention) ?? findContextTitle(mention));
+  if (isEmptyRow) return null;
+  // In a schedule of days, a day with nothing beside or below it is empty.
+  const isScheduleDay =
+    dateGroups[0].tokens[0].month === null && !mention.statement.section.isEventName;
+  return (
+    takeTitleFromNextLine(mention) ??
+    (isScheduleDay && mention.statement.previous !== mention.statement.section.heading
+      ? null
+      : findContextTitle(mention))
+  );
 }
 
 /** Sets `title` on each mention: from its own row or sentence, or else from what surrounds it. */

@@ -6,6 +6,7 @@ import { EVENT_NAME, OVERNIGHT_EVENT, ROUTINE_DAY } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
 const RAIN_DATE_SUFFIXES = { ja: '(予備日)', en: ' (rain date)' };
+const MAX_UNTITLED_PAGE_DATE_COUNT = 20;
 const SUPPLIES_TITLES = { ja: '持ち物', en: 'Things to bring' };
 
 /** A rain date takes the title of the event before it, and none of its supplies. */
@@ -29,7 +30,7 @@ function titleRainDates(mentions, language) {
   }
 }
 
-function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, mentionCount) {
+function isWorthKeeping({ role, title, supplies, statement, isRelative }, mentionCount) {
   const isBirthday = statement.section.isBirthdayList && !EVENT_NAME.test(title?.text);
   const isReturnTime = !statement.isSentence && /^解散/.test(statement.label?.name);
   if (role === 'cancelled' || isBirthday || isReturnTime) return false;
@@ -37,7 +38,12 @@ function isWorthKeeping({ role, title, supplies, statement, isRelative, time }, 
   if (isRelative) return supplies.length > 0 || title?.source >= TITLE_SOURCE.sentence;
   if (title || supplies.length > 0) return true;
   // An untitled row of a table or a list is an empty day.
-  const isEmptyRow = !statement.isSentence && !statement.label && !time && mentionCount > 2;
+  const hasMonth =
+    statement.dateGroups.length === 1 && statement.dateGroups[0].tokens[0].month !== null;
+  const isEmptyRow =
+    !statement.isSentence &&
+    !statement.label &&
+    mentionCount > (hasMonth ? MAX_UNTITLED_PAGE_DATE_COUNT : 2);
   return role !== 'rainDate' && !statement.isTableRow && !isEmptyRow;
 }
 

@@ -1,23 +1,12 @@
-import { convertFrameToBox } from './geometry';
+import { addCornerPoints } from './frameSkew';
 
 const MIN_VERTICAL_CHARACTER_COUNT = 3;
 const MIN_VERTICAL_ASPECT_RATIO = 2;
 const MIN_PERSPECTIVE_LINE_COUNT = 6;
 
-function getCorners({ cornerPoints, frame }) {
-  if (cornerPoints) return cornerPoints;
-  const { left, top, right, bottom } = convertFrameToBox(frame);
-  return [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-  ];
-}
-
 /** Returns the direction and length of the edge along which the line is read. */
 function measureLine(line) {
-  const corners = getCorners(line);
+  const corners = line.cornerPoints;
   const [along, across] = [corners[1], corners[3]].map(({ x, y }) => ({
     x: x - corners[0].x,
     y: y - corners[0].y,
@@ -99,7 +88,7 @@ function straightenLines(measures, pageAngle) {
  * writing into rows. Returns the main lines, then any passage in the other writing direction.
  */
 export function deskewLines(lines) {
-  const measures = lines.map(measureLine);
+  const measures = addCornerPoints(lines).map(measureLine);
   const pageAngle = getMedianAngle(measures);
   const isCrosswise = ({ line, angle }) =>
     line.printedText.length >= MIN_VERTICAL_CHARACTER_COUNT &&

@@ -50,7 +50,7 @@ export function getBoundingBox(boxes) {
   return bounds;
 }
 
-export function convertFrameToBox({ left, top, width, height }) {
+function convertFrameToBox({ left, top, width, height }) {
   return { left, top, right: left + width, bottom: top + height };
 }
 

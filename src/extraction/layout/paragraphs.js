@@ -30,7 +30,8 @@ const MIN_FULL_LINE_SHARE = 0.8;
 const NEIGHBOR_LINE_COUNT = 3;
 const MAX_LINE_GAP_RATIO = 1.2;
 const MAX_DATE_LENGTH = 12;
-const MAX_HEIGHT_RATIO = 1.25;
+const MAX_SIZE_DIFFERENCE = 0.35;
+const MAX_HEIGHT_RATIO = 1.6;
 
 /** Joins a wrapped line to its continuation, with a space only where the language has one. */
 export function concatenateLines(text, nextText) {
@@ -43,8 +44,9 @@ function isDirectlyBelow(line, nextLine) {
   const [height, nextHeight] = [getHeight(line), getHeight(nextLine)];
   return (
     overlapsHorizontally(line, nextLine) &&
+    Math.abs(line.sizeRatio - nextLine.sizeRatio) < MAX_SIZE_DIFFERENCE &&
     nextLine.top > line.top &&
-    nextLine.top - line.bottom < MAX_LINE_GAP_RATIO * height &&
+    nextLine.top - line.bottom < MAX_LINE_GAP_RATIO * Math.max(height, nextHeight) &&
     Math.max(height, nextHeight) < MAX_HEIGHT_RATIO * Math.min(height, nextHeight)
   );
 }
@@ -80,6 +82,7 @@ function isFullLine(rows, index) {
 }
 
 function endsListItem(text, nextText) {
+  if (/^[A-Z][a-z]+(?: |$)/.test(nextText) && !nextText.includes(',')) return true;
   return !/[、,・/]/.test(nextText) && !nextText.startsWith('(') && isKnownSupply(text);
 }
 

@@ -1,10 +1,11 @@
 import { flatMap } from '../flatMap';
 import { normalizeText } from '../text/normalizeText';
+import { measureTextWidth } from '../text/patterns';
 import { extractColumnCalendars } from './columnCalendar';
 import { markDateCells } from './dateCells';
 import { deskewLines } from './deskew';
 import { removeFurigana } from './furigana';
-import { getHeight, getMedian } from './geometry';
+import { getHeight, getMedian, getWidth } from './geometry';
 import { correctKeystone } from './keystone';
 import { joinLinePieces } from './linePieces';
 import { sortInReadingOrder } from './readingOrder';
@@ -31,6 +32,10 @@ function createLine({ text, frame, cornerPoints }) {
   };
 }
 
+function getCharacterWidth(line) {
+  return getWidth(line) / Math.max(1, measureTextWidth(line.text));
+}
+
 function arrangeLines(deskewedLines) {
   const lines = markDateCells(correctKeystone(removeFurigana(deskewedLines)));
   const lineHeight = getMedian(lines.map(getHeight));
@@ -38,7 +43,13 @@ function arrangeLines(deskewedLines) {
   const rowTables = extractRowTables(calendars.remainingLines);
   const textLines = joinLinePieces(rowTables.remainingLines);
   markDateCells(textLines.filter(({ dateCell }) => dateCell === undefined));
-  for (const line of textLines) line.sizeRatio = getHeight(line) / lineHeight;
+  // A line's height varies with its ascenders, so large text must have wide characters too.
+  const characterWidth = getMedian(textLines.map(getCharacterWidth));
+  for (const line of textLines)
+    line.sizeRatio = Math.min(
+      getHeight(line) / lineHeight,
+      getCharacterWidth(line) / characterWidth,
+    );
   const boxes = [...textLines, ...calendars.tables, ...rowTables.tables];
   return flatMap(sortInReadingOrder(boxes, lineHeight), (box) => box.rows ?? box);
 }

@@ -3,6 +3,7 @@ import { flatMap } from '../flatMap';
 import { getHeaderRole } from '../text/labels';
 import { normalizeText } from '../text/normalizeText';
 import { markDateCells } from './dateCells';
+import { joinStackedCells } from './stackedCells';
 import { createHeaderRow, createTableRows } from './tableRow';
 
 const CELL_SEPARATORS = [/\t|[|｜│]/, /[ \u00A0]{2,}|\u3000+/, /\s+/];
@@ -113,5 +114,5 @@ export function readTextRows(text) {
       );
     }
   }
-  return rows;
+  return joinStackedCells(rows);
 }

@@ -17,7 +17,8 @@ const MAX_HEADING_WIDTH = 64;
 const LARGE_TEXT_RATIO = 1.12;
 const HEADING_MARKER = /[■◆◇◎★☆▼#]/;
 const LIST_MARKER = /[・•□☐-]/;
-const NON_HEADING = /^[(\d\s:~-]+\)?$|^\(.*\)$|[、,]$|\d ?円| ・|[$£]\d/;
+const NON_HEADING =
+  /^[(\d\s:~-]+\)?$|^\(.*\)$|^(?:(?:[日月火水木金土]|[A-Z][a-z]{2}) ){3}|[、,]$|\d ?円| ・|[$£]\d/;
 const ORGANIZATION_SUFFIX = /(?:父母の|保護者|後援|育成|子ども|自治|町内|教育委員)会$/;
 const BRACKETED_HEADING = /^[【〈《≪<[].*[】〉》≫>\]]$/;
 

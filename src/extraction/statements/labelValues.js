@@ -10,7 +10,8 @@ const getMarkerKind = (marker) => marker.replace(/\d+/, '0');
 
 function continuesSupplyList(statement, list, nextStatement) {
   const { text, marker, isSentence, label, dateGroups } = statement;
-  if (label || isSentence || marker === '※' || dateGroups.some((group) => !isBareGroup(group)))
+  const isClause = isSentence && !(text.endsWith('です') && isSupplyList(text));
+  if (label || isClause || marker === '※' || dateGroups.some((group) => !isBareGroup(group)))
     return false;
   if (list.itemMarker)
     return (

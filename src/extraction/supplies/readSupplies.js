@@ -7,7 +7,7 @@ import { readJapaneseSupplies } from './japaneseSupplySentence';
 import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
 
 const REQUEST_HINT =
-  /[持用準忘必使配]|も[たっち]|bring|pack|send|need|require|BYO|come|with|ha[sv]|provide|forget|remember/i;
+  /[持用準忘必使配要]|いり|も[たっち]|bring|pack|send|need|require|BYO|come|with|ha[sv]|provide|forget|remember/i;
 const LIST_ENDING = /(?:を?ご?持参|です|[にと]なります)$/;
 const PARENTHESIZED = /\(([^()]+)\)/g;
 
@@ -25,8 +25,9 @@ function readRequest(sentence, nextText = '') {
 function readRowSupplies(text) {
   if (/^\uE001\s?[^\s(]*$/.test(text)) return [];
   const bracketedTexts = findMatches(PARENTHESIZED, text).map((match) => match[1]);
-  const laterCells = text
+  const laterCells = maskTimes(text)
     .replace(/^[\uE001\s]+/, '')
+    .replace(/\uE001~?/g, '\t')
     .split(/\t|(?<=[^ -~]) /)
     .slice(1);
   return [...bracketedTexts, ...laterCells]

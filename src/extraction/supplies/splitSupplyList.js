@@ -15,7 +15,7 @@ const pattern = compilePattern('g');
 
 const SEPARATOR = pattern`[、;\t${BULLETS}]|,(?!\d{3})|(?<!\d)/(?!\d)|\(\d{1,2}\)|(?<=^|\s)\d{1,2}[.)](?!\d)|(?<=[${JAPANESE}])\.`;
 const JAPANESE_CONJUNCTION = pattern`
-  (?<=[^${HIRAGANA}\s])と(?![うきしもこ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|(?<=${SUPPLY_NOUNS})と(?=${SUPPLY_NOUNS})|(?<=[^${HIRAGANA}\s])や(?=\S{2})|及び|および|に加えて?|のほかに?`;
+  (?<=[^${HIRAGANA}\s]) ?と(?![うきしもこ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|(?<=${SUPPLY_NOUNS})と(?=${SUPPLY_NOUNS})|(?<=[^${HIRAGANA}\s])や(?=\S{2})|及び|および|に加えて?|のほかに?`;
 const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
@@ -39,7 +39,10 @@ function splitAtSpaces(item, hasOtherSeparators) {
   const words = splitOutsideBrackets(item, SPACE);
   // A space also separates words in text for young children, and OCR adds stray ones.
   const knownCount = words.slice(0, -1).filter(isKnownSupply).length;
-  return knownCount > 0 || (!hasOtherSeparators && words.length > 2) ? words : [words.join('')];
+  return knownCount > 0 ||
+    (!hasOtherSeparators && words.length > 2 && words.every((word) => word.length > 2))
+    ? words
+    : [words.join('')];
 }
 
 function cleanItem(item) {
@@ -51,7 +54,7 @@ function cleanItem(item) {
 
 /** Splits a list into its items. Bracketed text stays whole, and negated items are left out. */
 export function splitSupplyList(text) {
-  const parts = splitOutsideBrackets(text, SEPARATOR);
+  const parts = splitOutsideBrackets(text.replace(/ ?です$/, ''), SEPARATOR);
   return flatMap(
     flatMap(
       parts.filter((part) => !NEGATED_ITEM.test(maskBrackets(part)) && !isSentence(part)),

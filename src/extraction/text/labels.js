@@ -32,7 +32,7 @@ export const INLINE_LABEL_BOUNDARY = compilePattern('gi')`
 
 const NAMED_SUPPLIES_LABEL = pattern`
   ^[${OPENING_BRACKETS}]?(?:(.{2,24}?)(?:の日|当日)?(?:の|に|で| |:|[${CLOSING_BRACKETS}])?(?:${SUPPLIES_LABEL})|(?:${SUPPLIES_LABEL}) (?:for|to|on) ([^:]{2,40}?))
-  (?:について)?(?:[${CLOSING_BRACKETS}]:?|:|\.{2,}|$)\s*`;
+  (?:について)?(?:[${CLOSING_BRACKETS}]:?|[:・]|\.{2,}|$)\s*`;
 
 function compileRolePatterns(japaneseWords, englishWords) {
   return Object.keys(japaneseWords).map((role) => ({

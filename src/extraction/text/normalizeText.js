@@ -1,3 +1,4 @@
+import { SPACED_LABELS } from '../vocabulary/ja/labels';
 import { KANJI_NUMERAL_HINT, KANJI_NUMERAL_RULES } from './kanjiNumerals';
 import { compilePattern, containsJapanese, JAPANESE, KANJI } from './patterns';
 
@@ -26,8 +27,14 @@ const SPACED_OUT_WORD = compilePattern('g')`
   [${JAPANESE}](?: [${JAPANESE}])+(?![${JAPANESE}])`;
 const WEEKDAY_HEADER = new RegExp(`^${WEEKDAY}(?: ${WEEKDAY})+$`);
 
-const SPACED_OUT_WORD_RULES = [
-  [SPACED_OUT_WORD, (word) => (WEEKDAY_HEADER.test(word) ? word : word.replace(/ /g, ''))],
+const removeSpaces = (text) => text.replace(/ /g, '');
+
+const SPACE_RULES = [
+  [SPACED_OUT_WORD, (word) => (WEEKDAY_HEADER.test(word) ? word : removeSpaces(word))],
+  [new RegExp(SPACED_LABELS.map((label) => [...label].join(' ?')).join('|'), 'g'), removeSpaces],
+  // No word starts with these characters.
+  [/ (?=[ーっゃゅょんァィゥェォッャュョンを、。」])|(?<=[「、]) /g, ''],
+  [compilePattern('g')`(?<=[${KANJI}ァ-ヺー]) (?=[のとにはがでへも][ ${KANJI}ァ-ヺ、])`, ''],
 ];
 
 const KANA_DATE_WORDS = {
@@ -90,7 +97,7 @@ const COMMON_STEPS = [
   { hint: /[\u00AD\u200B-\u2060\uFEFF\uFE0F〜∼−|│*]| {2}/, rules: CHARACTER_RULES },
 ];
 const JAPANESE_STEPS = [
-  { hint: /(?:^|[^ぁ-鿿])[^ -~] /, rules: SPACED_OUT_WORD_RULES },
+  { hint: /[^ -~] /, rules: SPACE_RULES },
   { hint: /[曰一ーOo〇lI-]/, rules: LOOKALIKE_RULES },
   { hint: KANJI_NUMERAL_HINT, rules: KANJI_NUMERAL_RULES },
   { hint: /\d ?(?:がつ|にち)|\([ぁ-ゖ]{1,5}\)/, rules: KANA_DATE_RULES },

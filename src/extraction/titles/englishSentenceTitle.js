@@ -21,6 +21,7 @@ const DESTINATION =
 const PURPOSE = compilePattern(
   'i',
 )`^ (?:for|about|on) (?:the )?${CONTENT_WORD}(?: ${CONTENT_WORD})*`;
+const QUOTED_NAME = compilePattern()`(?<=^|\s|\ba)['"]( ?[A-Z][^"]{2,40}?)['"](?!\w)( ${en.EVENT_NOUNS}s?\b)?`;
 const VISIT =
   /\b(?:visit(?:ing)?|(?:go|going|travel(?:l?ing)?|walk(?:ing)?|head(?:ing)?) to) ((?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?:local )?(?:zoo|museum|library|farm|park|theat(?:re|er)|aquarium|beach|church)))/;
 const EVENT_ENDING = compileEnding`\b${en.EVENT_NOUNS}s?`;
@@ -92,6 +93,12 @@ export function listEnglishNames(sentence, isDeadline) {
   if (pair) names.push({ text: pair[0], score: 4.5 });
   const action = isDeadline && /\b(?:deadline|last day) to (?:sign up|\w+)/i.exec(text);
   if (action) names.push({ text: action[0], score: 3.5 });
+  const quoted = !isDeadline && QUOTED_NAME.exec(text);
+  if (quoted)
+    names.push({
+      text: quoted[1].trim() + (quoted[2] ?? ''),
+      score: quoted[2] || EVENT_ENDING.test(quoted[1]) ? 6.5 : 3.5,
+    });
   const visit = !isDeadline && VISIT.exec(text);
   if (visit) names.push({ text: `Visit to ${visit[1]}`, score: 4 });
   const closure =

@@ -1,7 +1,7 @@
 import { isSupplyList } from '../supplies/splitSupplyList';
-import { removeParentheses, splitOutsideBrackets } from '../text/brackets';
-import { compilePattern, containsJapanese } from '../text/patterns';
-import { isSentence } from '../text/sentences';
+import { maskBrackets, removeParentheses, splitOutsideBrackets } from '../text/brackets';
+import { compilePattern, containsJapanese, findMatches } from '../text/patterns';
+import { countWords, isSentence } from '../text/sentences';
 import { findTimes } from '../times/findTimes';
 import { AUDIENCE, EMPTY_VALUE, EVENT_NAME, PLACE } from '../vocabulary';
 import * as ja from '../vocabulary/ja/grammar';
@@ -18,6 +18,9 @@ const FILLER = pattern`
   ^(?:まで.*|から|より|[にはを] .*|解散|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|第?\d[回日]目?|午[前後]の部|(?:day|session) \d|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
 const TRAILING_WORDS = /(?: (?:on|by|from|at|is|are)| (?:in|at) the [a-z ]+|まで|は)$/;
 const SCHOOL_NAME = /^\w+(?: \w+)? (?:elementary|primary|academy)(?: school)?$/i;
+const DESCRIPTION_START =
+  / (?:(?:to be|with|for|in|at|will|from|where|which|please)\b|(?<=[A-Z]\w+ )(?=[A-Z][a-z]+ [a-z]+ [a-z]))/g;
+const MAX_ENGLISH_WORD_COUNT = 7;
 const MAX_JAPANESE_TITLE_LENGTH = 18;
 const MAX_JOINED_TITLE_LENGTH = 24;
 
@@ -29,9 +32,18 @@ function replaceTimesWithTabs(text) {
   );
 }
 
+/** A long English field is a name and then its description, which starts at a verb or preposition. */
+function dropEnglishDescription(field) {
+  if (countWords(removeParentheses(field)) <= MAX_ENGLISH_WORD_COUNT) return field;
+  const cut = findMatches(DESCRIPTION_START, maskBrackets(field)).find(({ index }) =>
+    EVENT_NAME.test(field.slice(0, index)),
+  );
+  return field.slice(0, cut?.index);
+}
+
 /** Drops the place, the supplies and other notes that follow a Japanese title after a space. */
 function dropTrailingNotes(field) {
-  if (!containsJapanese(field)) return field;
+  if (!containsJapanese(field)) return dropEnglishDescription(field);
   const words = splitOutsideBrackets(field, / /g);
   const noteIndex = words.findIndex(
     (word, index) =>

@@ -25,6 +25,19 @@ export const LABELS = {
   `,
 };
 
+/** Labels that are restored when OCR or typesetting puts spaces inside them. */
+export const SPACED_LABELS = [
+  '持ち物',
+  'もちもの',
+  '持ってくるもの',
+  'もってくるもの',
+  '用意するもの',
+  '持参物',
+  '準備物',
+  '持たせて',
+  'ください',
+];
+
 /** Column headers that are too common as words to be labels in running text. */
 export const COLUMN_HEADERS = {
   month: anyOf`月`,
