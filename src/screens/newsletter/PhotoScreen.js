@@ -29,7 +29,7 @@ export default function PhotoScreen() {
           <ResumableZoom extendGestures maxScale={MAX_ZOOM_SCALE}>
             <Photo
               uri={uri}
-              alt={t('newsletter.sourcePhoto')}
+              label={t('newsletter.sourcePhoto')}
               allowDownscaling={false}
               draggable={false}
               style={fitContainer(aspectRatio, viewport)}
