@@ -159,3 +159,10 @@ test('zooms the source photo of a saved event after a relaunch', async ({ page }
   const getPhotoWidth = async () => (await photo.boundingBox()).width;
   await expect.poll(getPhotoWidth).toBeGreaterThan(page.viewportSize().width * 2);
 });
+
+test('scans the sample newsletter from the dev panel', async ({ page }) => {
+  await press(page, 'Dev panel');
+  await press(page, 'Scan a sample newsletter');
+  await waitForHeading(page, 'Review');
+  await expect(getControl(page, 'Save 5 events')).toBeVisible();
+});

@@ -48,7 +48,7 @@ function renderNewsletter({ color, title, sender, greeting, heading, rows, closi
 async function renderPhotos() {
   const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: PHOTO_SIZE });
-  await page.setContent(`<style>${STYLES}</style><body></body>`);
+  await page.setContent(`<!doctype html><style>${STYLES}</style><body></body>`);
 
   async function savePhoto(html, filePath) {
     await page.evaluate(async (body) => {

@@ -13,7 +13,7 @@ import { createLongFamily } from './longFamily';
 import { scene } from './scene';
 
 const FLAGGED_TEXTS = {
-  ja: '5月10日(月) 避難訓練\n6月3日(月) 音楽会 持ち物：鍵盤ハーモニカ\n6月21日',
+  ja: '5月10日(月) 避難訓練\n6月3日(月) 音楽会 持ち物：鍵盤ハーモニカ\n6月21日 水泳',
   en: 'May 10 Fire drill\nMonday, June 3 Concert Bring: recorder\n6/7 Bake sale',
 };
 const getSamplePhoto = (language) =>
@@ -45,6 +45,8 @@ scene('scan and review', async ({ page, t, capture }) => {
   await openApp(page, { hasSampleFamily: true });
   await openRoute(page, '/scan');
   await waitForCameraFrame(page);
+  // A browser mirrors a camera whose facing it cannot tell; a phone's back camera is not mirrored.
+  await page.addStyleTag({ content: 'video { transform: none !important }' });
   await capture('scan-camera');
   await press(page, t('scan.takePhoto'));
   await capture('scan-reading');

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { LIGHT_COLORS } from '../../src/constants/colors';
 import { MAX_NOTE_LENGTH } from '../../src/constants/limits';
+import { startSharing } from '../../src/state/thunks/sharingThunks';
 import { countCharacters } from '../../src/utils/text';
 import { openReview } from '../scan/openReview';
 import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
@@ -63,6 +64,34 @@ describe('saving', () => {
     typeText('Name', 'Sora');
     await press('Save');
     expect(screen.getByRole('radio', { name: 'Sora' })).toBeChecked();
+  });
+});
+
+describe('family sharing', () => {
+  async function renderSharedReview() {
+    const review = await renderReview();
+    await act(() =>
+      review.store.dispatch(startSharing({ providerName: 'server', displayName: 'Mom' })),
+    );
+    return () => review.listRecords('events').map((event) => event.shareId !== null);
+  }
+
+  test('has no switch while sharing is off', async () => {
+    await renderReview();
+    expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+  });
+
+  test('shares the events by default', async () => {
+    const listSharedFlags = await renderSharedReview();
+    await press('Save 2 events');
+    expect(listSharedFlags()).toEqual([true, true]);
+  });
+
+  test('keeps the events private when the switch is off', async () => {
+    const listSharedFlags = await renderSharedReview();
+    await press('Share with family', 'switch');
+    await press('Save 2 events');
+    expect(listSharedFlags()).toEqual([false, false]);
   });
 });
 

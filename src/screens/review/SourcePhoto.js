@@ -43,7 +43,7 @@ export default function SourcePhoto({ scan: { id, photo }, sourceFrame }) {
 }
 
 const styles = StyleSheet.create({
-  target: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  target: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
   photo: { position: 'absolute' },
   // Paper is light in both themes.
   highlight: {
