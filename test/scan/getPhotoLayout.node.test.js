@@ -19,7 +19,7 @@ test('centers the source line', () => {
 });
 
 test('enlarges small print', () => {
-  const frame = { left: 900, top: 1400, width: 300, height: 24 };
+  const frame = { left: 900, top: 1400, width: 300, height: 18 };
   expect(getPhotoLayout(PHOTO, VIEWPORT, frame).photoRect.width).toBe(PHOTO.width / 2);
 });
 
