@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { CHILD_COLORS } from '../../src/constants/colors';
 import { formatInvitationCode } from '../../src/services/sharing/invitationCode';
 import { createServerSharingService } from '../../src/services/sharing/serverSharingService';
@@ -34,9 +33,9 @@ function listChanges({ children, events }, createId) {
  * The test login: shares the sample family on the dev server from another, temporary device.
  * Resolves with the formatted invitation code, which the route /join/CODE accepts.
  *
- * @param {{ baseUrl: string, language: 'ja' | 'en', today: string, createId?: () => string }} options
+ * @param {{ baseUrl: string, language: 'ja' | 'en', today: string, createId: () => string }} options
  */
-export async function createDemoInvitation({ baseUrl, language, today, createId = randomUUID }) {
+export async function createDemoInvitation({ baseUrl, language, today, createId }) {
   const secureStorage = createMemoryStorage();
   const owner = createServerSharingService({ baseUrl, secureStorage, createId });
   const { code } = await owner.invite({ displayName: OWNER_NAMES[language] });

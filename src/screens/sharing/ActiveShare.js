@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -23,6 +24,9 @@ export default function ActiveShare() {
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const inviteRequest = useSharingRequest(() => dispatch(inviteMember()));
   const { role, provider } = membership;
+
+  // The sheet is in a portal, so it would stay above a screen that a link or a reminder opens.
+  useFocusEffect(useCallback(() => () => dispatch(invitationChanged(null)), [dispatch]));
 
   return (
     <>
