@@ -162,6 +162,14 @@ describe('a refused change', () => {
     expect(member.getSupplies().map((supply) => supply.checked)).toEqual([false, true]);
   });
 
+  test('is no longer reported once its record is deleted', async () => {
+    const { owner } = await refuseHat();
+    jest.spyOn(owner.provider, 'push').mockImplementation(async (refused) => ({ refused }));
+    await owner.deleteEvent();
+    await owner.sync();
+    expect(owner.getStatus()).toBe('synced');
+  });
+
   test('is offered again on retry', async () => {
     const { owner, member } = await refuseHat();
     await owner.dispatch(retrySync());

@@ -28,7 +28,7 @@ export function useSyncStatusAction(status) {
     failed: retry,
     refused: retry,
     storageFull: retry,
-    noAccount: { label: t('common.openSettings'), onPress: () => openSystemSettings() },
+    noAccount: { label: t('sync.openSettings'), onPress: () => openSystemSettings() },
     disconnected: { label: t('sync.details'), onPress: () => router.navigate('/sharing') },
     ended: { label: t('common.close'), onPress: () => runThunk(dismissEndedMembership()) },
   }[status];

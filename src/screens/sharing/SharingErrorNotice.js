@@ -18,7 +18,7 @@ export default function SharingErrorNotice({ errorCode, providerName }) {
     <Notice
       icon={errorKey === 'noAccount' ? 'cloud-alert-outline' : undefined}
       message={t(`sharingErrors.${errorKey}`)}
-      actionLabel={errorKey === 'noAccount' ? t('common.openSettings') : undefined}
+      actionLabel={errorKey === 'noAccount' ? t('sync.openSettings') : undefined}
       onAction={() => openSystemSettings()}
     />
   );
