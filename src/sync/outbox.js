@@ -47,14 +47,15 @@ export async function queueChanges(connection, state, changes, createId) {
 /** Takes `pushedRecords` out of the queue, except those edited during the push. */
 export async function acknowledgePush(connection, pushedRecords, refusals) {
   const pushedById = indexById(pushedRecords);
-  const refusedIds = new Set(refusals.map(getSyncRecordId));
   // A tombstone is refused when its record never got into a full share, which needs no retry.
-  const isRefused = ({ id, change }) => refusedIds.has(id) && change.fields !== null;
+  const needsRetry = (refusal) =>
+    refusal.reason !== 'recordLimit' || pushedById[getSyncRecordId(refusal)].change.fields;
+  const refusedIds = new Set(refusals.filter(needsRetry).map(getSyncRecordId));
   const currentRecords = await syncRecordRepository.findByIds(connection, Object.keys(pushedById));
   await syncRecordRepository.saveAll(
     connection,
     currentRecords
       .filter(({ id, change }) => change.revisionId === pushedById[id].change.revisionId)
-      .map((record) => ({ ...record, outboxState: isRefused(record) ? 'refused' : null })),
+      .map((record) => ({ ...record, outboxState: refusedIds.has(record.id) ? 'refused' : null })),
   );
 }

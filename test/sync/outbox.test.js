@@ -140,6 +140,8 @@ test.each([0, 1, 2, 3])(
 );
 
 describe('a refused change', () => {
+  const createRefusal = ({ type, id }) => ({ type, id, reason: 'recordLimit' });
+
   async function refuseHat() {
     const family = await createFamily();
     const { owner } = family;
@@ -147,7 +149,7 @@ describe('a refused change', () => {
     const isRefused = (change) => change.fields.label === 'Hat';
     const spy = jest.spyOn(owner.provider, 'push').mockImplementation(async (changes) => {
       await push(changes.filter((change) => !isRefused(change)));
-      return { refused: changes.filter(isRefused).map(({ type, id }) => ({ type, id })) };
+      return { refused: changes.filter(isRefused).map(createRefusal) };
     });
     await owner.tick('Hat');
     await owner.tick('Lunch');
@@ -164,7 +166,9 @@ describe('a refused change', () => {
 
   test('is no longer reported once its record is deleted', async () => {
     const { owner } = await refuseHat();
-    jest.spyOn(owner.provider, 'push').mockImplementation(async (refused) => ({ refused }));
+    jest
+      .spyOn(owner.provider, 'push')
+      .mockImplementation(async (changes) => ({ refused: changes.map(createRefusal) }));
     await owner.deleteEvent();
     await owner.sync();
     expect(owner.getStatus()).toBe('synced');
