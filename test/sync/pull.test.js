@@ -15,7 +15,7 @@ import {
 } from '../sharing/changeFactories';
 import { injectWriteFailure } from '../support/injectWriteFailure';
 import { readAllTables } from '../support/readAllTables';
-import { TRIP, createFamily, recordPushes, syncInOrder } from './phones';
+import { TRIP, createFamily, holdResponse, recordPushes, syncInOrder } from './phones';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -37,6 +37,20 @@ test('the latest edit wins, whichever is sent first', async () => {
   await member.sync();
   owner.provider.setMode('ok');
   await syncInOrder(owner, member);
+  expect([owner.getEvent().note, member.getEvent().note]).toEqual(['Later', 'Later']);
+});
+
+test('an edit made during a pull is not replaced by an older pulled version', async () => {
+  const { owner, member } = await createFamily();
+  await owner.edit({ note: 'Earlier' });
+  await owner.sync();
+  const { request, release } = holdResponse(member.provider, 'pull');
+  member.sync();
+  await request;
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+  await member.edit({ note: 'Later' });
+  release();
+  await syncInOrder(member, owner);
   expect([owner.getEvent().note, member.getEvent().note]).toEqual(['Later', 'Later']);
 });
 
