@@ -36,6 +36,13 @@ test('a swipe changes the month', async ({ page }) => {
   await expect(getText(page, 'June 2027')).toBeVisible();
 });
 
+test('tapping a day on a small phone scrolls its events into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { hasSampleFamily: true });
+  await press(page, /^Thu, May 20/);
+  await expect(getText(page, 'Spring field trip')).toBeInViewport();
+});
+
 test('acceptance check 4: ticks persist, and the last one shows "All packed"', async ({ page }) => {
   await openApp(page, {
     events: [{ title: 'Field trip', dueDate: '2027-05-19', supplies: ['Hat', 'Lunch', 'Towel'] }],

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useTheme } from '../hooks/useTheme';
 import { commonStyles } from '../styles/commonStyles';
 import { radii, spacing } from '../styles/theme';
@@ -44,6 +45,7 @@ export default function AppDialog({
   const { t } = useTranslation();
   const { raisedSurface } = useTheme();
   const isLargeText = useIsLargeText();
+  const marginHorizontal = useIsNarrow() ? spacing.sm : spacing.xxl;
 
   useEffect(() => {
     if (!visible) return;
@@ -58,7 +60,7 @@ export default function AppDialog({
       <Dialog
         visible
         dismissable={!isBusy}
-        style={[styles.dialog, raisedSurface]}
+        style={[styles.dialog, raisedSurface, { marginHorizontal }]}
         onDismiss={onDismiss}
       >
         <View role="dialog" aria-label={title} style={styles.body}>
@@ -101,7 +103,7 @@ export default function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '92%', marginHorizontal: spacing.xxl, borderRadius: radii.sheet },
+  dialog: { maxHeight: '92%', borderRadius: radii.sheet },
   // Paper adds a top margin to the dialog's first child.
   body: { flexShrink: 1, marginTop: 0, paddingTop: spacing.xxl },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl },

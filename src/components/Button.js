@@ -47,6 +47,7 @@ export default function Button({
       style={[
         commonStyles.centered,
         styles.button,
+        icon && styles.withIcon,
         isSmall && styles.small,
         { backgroundColor: colors[background] },
         appearance === 'gradient' && styles.gradient,
@@ -75,11 +76,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     minHeight: 50,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   small: { gap: spacing.xs, minHeight: 34, paddingHorizontal: 14 },
+  withIcon: { paddingHorizontal: spacing.xl },
   gradient: { boxShadow: shadows.action },
   outlined: { borderWidth: 1.5 },
 });

@@ -18,7 +18,7 @@ export default function RadioOption({ label, description, isSelected, onSelect, 
         style={[commonStyles.row, styles.row]}
         onPress={onSelect}
       >
-        <CheckMark isChecked={isSelected} icon="circle-medium" />
+        <CheckMark isRadio isChecked={isSelected} />
         <View style={commonStyles.fill}>
           <AppText variant="strong">{label}</AppText>
           {description ? (

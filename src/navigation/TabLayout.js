@@ -8,7 +8,7 @@ import { useTheme } from '../hooks/useTheme';
 import { selectSettings } from '../state/slices/settingsSlice';
 import { MAX_COMPACT_FONT_SCALE } from '../styles/theme';
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 54;
 
 function createTabOptions(title, iconName) {
   return {

@@ -1,5 +1,4 @@
-import { getPackingProgress } from '../domain/supplies';
-import { getUncheckedLabels } from '../domain/supplies';
+import { getPackingProgress, getUncheckedLabels } from '../domain/supplies';
 import { formatList, formatTime } from '../i18n/format';
 import { addDays, getLocalInstant } from '../utils/dates';
 

@@ -41,6 +41,12 @@ test('cannot go past the next month', async () => {
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
 });
 
+test('selects the first day with an event in the next month', async () => {
+  await renderApp({ events: [{ title: 'Town walk', dueDate: '2027-06-08' }] });
+  await press('Next month');
+  expect(getDay('Tue, Jun 8')).toBeSelected();
+});
+
 test('draws one dot per event in the color of its child', async () => {
   await renderApp(FAMILY);
   expect(getDotColors('Thu, May 20')).toEqual(['#0894B8', '#E06510']);

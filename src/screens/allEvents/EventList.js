@@ -63,11 +63,13 @@ export default function EventList({ query, showsPast, onShowNewsletters }) {
         </View>
       )}
       ListEmptyComponent={
-        <EmptyState
-          illustration={query ? 'emptySearch' : 'emptyCalendar'}
-          title={t(`${emptyKey}.title`)}
-          message={t(`${emptyKey}.message`)}
-        />
+        <View style={styles.empty}>
+          <EmptyState
+            illustration={query ? 'emptySearch' : 'emptyCalendar'}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
+        </View>
       }
       ListFooterComponent={
         newsletterCount > 0 && (
@@ -87,5 +89,6 @@ export default function EventList({ query, showsPast, onShowNewsletters }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   heading: { marginVertical: 10 },
+  empty: { paddingTop: '8%' },
   item: { paddingBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -8,6 +8,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SyncNotice from '../../components/sharing/SyncNotice';
 import TabHeader from '../../components/TabHeader';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSharedListSync } from '../../hooks/useSharedListSync';
 import { useToday } from '../../hooks/useToday';
 import { getDeviceRegion } from '../../i18n/deviceLocale';
@@ -15,9 +16,10 @@ import { formatDate } from '../../i18n/format';
 import { selectMonthEntries, selectSelectedDate } from '../../state/selectors/calendarSelectors';
 import { selectEvents } from '../../state/selectors/eventSelectors';
 import { dateSelected } from '../../state/slices/calendarSlice';
+import { showNextMonth } from '../../state/thunks/calendarThunks';
 import { commonStyles } from '../../styles/commonStyles';
 import { spacing } from '../../styles/theme';
-import { getMonth, getNextMonth } from '../../utils/dates';
+import { getMonth } from '../../utils/dates';
 import { playHaptic } from '../../utils/haptics';
 import AddButton from './AddButton';
 import AddSheet from './AddSheet';
@@ -25,31 +27,46 @@ import ChildFilter from './ChildFilter';
 import DayEvents from './DayEvents';
 import EmptyCalendarCard from './EmptyCalendarCard';
 import MonthGrid from './MonthGrid';
+import { useDayListScroll } from './useDayListScroll';
 
 export default function CalendarScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const today = useToday();
   const selectedDate = useSelector(selectSelectedDate);
-  const entriesByDate = useSelector(selectMonthEntries);
+  const month = getMonth(selectedDate);
+  const entriesByDate = useSelector((state) => selectMonthEntries(state, month));
   const hasEvents = useSelector((state) => selectEvents(state).length > 0);
   const refreshControl = useSharedListSync();
+  const isNarrow = useIsNarrow();
+  const { scrollViewProps, onGridLayout, revealList } = useDayListScroll();
   const region = useMemo(() => getDeviceRegion(), []);
   const [gridEntrance, setGridEntrance] = useState(null);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
-  const month = getMonth(selectedDate);
   const isCurrentMonth = month === getMonth(today);
+
+  const selectDate = useCallback(
+    (date) => {
+      playHaptic('selection');
+      dispatch(dateSelected(date));
+      revealList();
+    },
+    [dispatch, revealList],
+  );
 
   function showOtherMonth() {
     playHaptic('selection');
     setGridEntrance(isCurrentMonth ? 'fromRight' : 'fromLeft');
-    dispatch(dateSelected(isCurrentMonth ? `${getNextMonth(today)}-01` : null));
+    dispatch(isCurrentMonth ? showNextMonth() : dateSelected(null));
   }
 
   return (
     <Screen>
-      <TabHeader title={formatDate(t, selectedDate, 'month')} subtitle={month.slice(0, 4)}>
+      <TabHeader
+        title={formatDate(t, selectedDate, isNarrow ? 'shortMonth' : 'month')}
+        subtitle={month.slice(0, 4)}
+      >
         <IconButton
           icon="chevron-left"
           iconSize={26}
@@ -72,26 +89,33 @@ export default function CalendarScreen() {
       </TabHeader>
       <ChildFilter />
       <View style={commonStyles.fill}>
-        <ScrollView contentContainerStyle={styles.content} refreshControl={refreshControl}>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          refreshControl={refreshControl}
+          {...scrollViewProps}
+        >
           <SyncNotice />
-          <MonthGrid
-            month={month}
-            entriesByDate={entriesByDate}
-            selectedDate={selectedDate}
-            region={region}
-            entrance={gridEntrance}
-            onSwipeLeft={isCurrentMonth ? showOtherMonth : undefined}
-            onSwipeRight={isCurrentMonth ? undefined : showOtherMonth}
-          />
-          {hasEvents ? (
+          {!hasEvents && isNarrow && <EmptyCalendarCard />}
+          <View onLayout={onGridLayout}>
+            <MonthGrid
+              month={month}
+              entriesByDate={entriesByDate}
+              selectedDate={selectedDate}
+              region={region}
+              entrance={gridEntrance}
+              onSwipeLeft={isCurrentMonth ? showOtherMonth : undefined}
+              onSwipeRight={isCurrentMonth ? undefined : showOtherMonth}
+              onSelectDate={selectDate}
+            />
+          </View>
+          {hasEvents && (
             <DayEvents
               date={selectedDate}
               entries={entriesByDate.get(selectedDate)}
               region={region}
             />
-          ) : (
-            <EmptyCalendarCard />
           )}
+          {!hasEvents && !isNarrow && <EmptyCalendarCard />}
         </ScrollView>
         <AddButton onPress={() => setIsAddSheetOpen(true)} />
       </View>
@@ -105,7 +129,7 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: 2,
     paddingBottom: 80,
   },
 });

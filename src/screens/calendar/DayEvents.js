@@ -40,5 +40,5 @@ export default function DayEvents({ date, entries, region }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingTop: 2 },
+  list: { gap: spacing.sm },
 });

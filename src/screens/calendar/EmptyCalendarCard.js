@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginTop: spacing.sm,
+    marginVertical: spacing.xs,
     paddingLeft: spacing.sm,
   },
   texts: { flex: 1, gap: spacing.xs },

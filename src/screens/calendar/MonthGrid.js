@@ -1,24 +1,20 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import HorizontalSwipe from '../../components/HorizontalSwipe';
 import Reveal from '../../components/Reveal';
 import { getHolidayName } from '../../domain/holidays';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { getWeekdayNames } from '../../i18n/format';
-import { dateSelected } from '../../state/slices/calendarSlice';
 import { commonStyles } from '../../styles/commonStyles';
-import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '../../styles/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../styles/theme';
 import { getMonthWeeks } from '../../utils/dates';
-import { playHaptic } from '../../utils/haptics';
 import DayCell from './DayCell';
 
 const WEEKEND_COLORS = { 0: 'sunday', 6: 'saturday' };
-const MIN_GRID_WIDTH = 7 * MIN_TOUCH_TARGET;
 
 export default function MonthGrid({
   month,
@@ -26,22 +22,14 @@ export default function MonthGrid({
   selectedDate,
   region,
   entrance,
+  onSelectDate,
   onSwipeLeft,
   onSwipeRight,
 }) {
   const { t, i18n } = useTranslation();
-  const dispatch = useDispatch();
   const { colors } = useTheme();
   const today = useToday();
-  const isNarrow = useWindowDimensions().width < MIN_GRID_WIDTH + 2 * (spacing.lg + spacing.sm);
-
-  const selectDate = useCallback(
-    (date) => {
-      playHaptic('selection');
-      dispatch(dateSelected(date));
-    },
-    [dispatch],
-  );
+  const isNarrow = useIsNarrow();
 
   function renderDay(date, weekday) {
     if (!date) return <View key={weekday} style={commonStyles.fill} />;
@@ -55,7 +43,7 @@ export default function MonthGrid({
         holidayName={holidayName}
         color={holidayName ? 'sunday' : (WEEKEND_COLORS[weekday] ?? 'text')}
         isSelected={date === selectedDate}
-        onSelect={selectDate}
+        onSelect={onSelectDate}
       />
     );
   }
@@ -92,10 +80,10 @@ export default function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.sm, paddingTop: 0, paddingBottom: 2 },
+  card: { paddingHorizontal: spacing.sm, paddingVertical: 0 },
   // On the smallest phones the card takes the screen margin, so that days stay 44 points wide.
   narrowCard: { marginHorizontal: -10, paddingHorizontal: 0 },
-  weekdays: { flexDirection: 'row', paddingTop: 9, paddingBottom: 5 },
+  weekdays: { flexDirection: 'row', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   clip: { overflow: 'hidden' },
   week: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
 });

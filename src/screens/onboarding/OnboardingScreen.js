@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,11 +45,11 @@ export default function OnboardingScreen() {
   const showNextPage = () => setPage({ index: page.index + 1, entrance: 'fromRight' });
   const showPreviousPage = () => setPage({ index: page.index - 1, entrance: 'fromLeft' });
 
-  useBackButton(page.index > 0 ? showPreviousPage : null);
+  useBackButton(useIsFocused() && page.index > 0 ? showPreviousPage : null);
 
   if (hasCompletedOnboarding) return <Redirect href="/" />;
   return (
-    <Screen backgroundColor={colors.surface}>
+    <Screen backgroundColor={isChildPage ? colors.background : colors.surface}>
       <View style={[commonStyles.row, styles.header]}>
         <Illustration name="logo" height={30} />
         <AppText variant="headline" color="primary" style={commonStyles.fill}>

@@ -6,6 +6,7 @@ import AllPackedMark from '../../components/AllPackedMark';
 import AppText from '../../components/AppText';
 import GradientFill from '../../components/GradientFill';
 import Reveal from '../../components/Reveal';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectIsEverythingPacked } from '../../state/selectors/packingSelectors';
 import { commonStyles } from '../../styles/commonStyles';
 import { radii, spacing } from '../../styles/theme';
@@ -13,6 +14,7 @@ import Confetti from './Confetti';
 
 export default function AllPackedBanner() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const isEverythingPacked = useSelector(selectIsEverythingPacked);
   // The entrance celebrates the last tick, so it doesn't play for a list that was already complete.
   const [hasBeenIncomplete, setHasBeenIncomplete] = useState(false);
@@ -24,7 +26,7 @@ export default function AllPackedBanner() {
       <GradientFill borderRadius={radii.card} />
       <Confetti isAnimated={hasBeenIncomplete} />
       <View>
-        <AllPackedMark isInverted size={80} />
+        <AllPackedMark isInverted size={isNarrow ? 48 : 80} />
       </View>
       <View style={commonStyles.fill}>
         <AppText variant="title" color="onGradient">

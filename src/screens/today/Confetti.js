@@ -22,6 +22,7 @@ export default function Confetti({ isAnimated }) {
   return PIECES.map(({ left, top, degrees }, index) => (
     <Animated.View
       key={left}
+      testID="confetti"
       style={[styles.position, { left, top }, isAnimated && FALL_ANIMATION]}
     >
       <View

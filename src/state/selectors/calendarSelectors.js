@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isInCalendarRange } from '../../domain/calendarRange';
 import { getEventChild } from '../../domain/children';
-import { getMonth, getMonthWeeks } from '../../utils/dates';
+import { getMonthWeeks } from '../../utils/dates';
 import { selectToday } from '../slices/appSlice';
 import { selectChild, selectChildren } from './childSelectors';
 import { selectEventsByDate } from './eventSelectors';
@@ -13,14 +13,12 @@ export function selectSelectedDate(state) {
   return selectedDate && isInCalendarRange(selectedDate, today) ? selectedDate : today;
 }
 
-export const selectVisibleMonth = (state) => getMonth(selectSelectedDate(state));
-
 export const selectFilterChildId = (state) =>
   selectChild(state, state.calendar.filterChildId)?.id ?? null;
 
-/** Maps each date of the visible month to its `{ event, child }` entries that pass the filter. */
+/** Maps each date of `month` to its `{ event, child }` entries that pass the filter. */
 export const selectMonthEntries = createSelector(
-  [selectVisibleMonth, selectEventsByDate, selectChildren, selectFilterChildId],
+  [(_, month) => month, selectEventsByDate, selectChildren, selectFilterChildId],
   (month, eventsByDate, children, filterChildId) => {
     const getEntries = (date) =>
       (eventsByDate.get(date) ?? [])
