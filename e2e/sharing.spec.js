@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { createDemoInvitation } from '../dev/sampleData/createDemoInvitation';
+import { createEventChange, createNextVersion } from '../test/sharing/changeFactories';
 import { startSharingServer } from '../test/support/startSharingServer';
 import {
   DEFAULT_NOW,
@@ -11,7 +10,7 @@ import {
   press,
   relaunchApp,
 } from './support/app';
-import { readInvitationCode, setServerUrl } from './support/sharing';
+import { createRemoteDevice, readInvitationCode, setServerUrl } from './support/sharing';
 
 const SENT_KEYS = [
   ...['displayName', 'code', 'changes'],
@@ -136,12 +135,9 @@ test('stopping the share removes its events from the member’s device', async (
 });
 
 test('an invitation link joins on a fresh install, and works once', async ({ page }) => {
-  const code = await createDemoInvitation({
-    baseUrl: server.baseUrl,
-    language: 'en',
-    today: '2027-05-19',
-    createId: randomUUID,
-  });
+  const owner = createRemoteDevice(server.baseUrl);
+  const { code } = await owner.invite({ displayName: 'Misaki' });
+  await owner.push([createNextVersion(createEventChange(), { dueDate: TRIP.dueDate })]);
   await page.clock.setSystemTime(DEFAULT_NOW);
   await page.goto(`/join/${code}`);
   await getControl(page, 'Your name', 'textbox').fill('Kenta');
@@ -150,4 +146,14 @@ test('an invitation link joins on a fresh install, and works once', async ({ pag
 
   await join(memberPage, code);
   await expect(getText(memberPage, /^This invitation has already been used/)).toBeVisible();
+});
+
+test('the dev panel joins the demo family', async ({ page }) => {
+  await openApp(page);
+  await press(page, 'Dev panel');
+  await press(page, 'Join the demo family');
+  await getControl(page, 'Your name', 'textbox').fill('Kenta');
+  await press(page, 'Join');
+  await press(page, 'Today', 'tab');
+  await expect(getControl(page, 'Picnic mat', 'checkbox')).toBeChecked();
 });
