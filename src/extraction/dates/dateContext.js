@@ -51,9 +51,12 @@ export function createDateContext(statements, { referenceDate, region, isJapanes
     isJapanese,
     ...(isJapanese ? {} : inferDateOrder(statements, referenceDate, region)),
   };
-  const issues = statements
+  const datedLines = statements
     .map((statement) => ({ statement, date: readIssueDate(statement, statements.length, context) }))
     .filter(({ date }) => date);
+  // Once the page bears a date up to today, a later date is an event.
+  const pastLines = datedLines.filter(({ date }) => date.epochDay <= referenceDate.epochDay);
+  const issues = pastLines.length > 0 ? pastLines : datedLines.slice(0, 1);
   // A footer may print an older date, such as a form's revision.
   const issueDate =
     issues.reduce(

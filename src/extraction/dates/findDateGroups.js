@@ -11,7 +11,8 @@ import { parseRelativeDates } from './parsers/relativeDate';
 
 const pattern = compilePattern('i');
 
-const RANGE_WORD = '(?:[~–-]|から|より|to|until|till|through|thru)';
+const RANGE_WORD =
+  '(?:[~–-]|から|より|to|until|till|through|thru|and (?:will )?(?:conclude|end|finish|run|continue|return)s?(?: on| until| through| to)?)';
 const LIST_WORD = '(?:[・、,&/.と]|,? ?and|or|及び|および)';
 const RANGE_GAP = pattern`^(?:\s?[\d:]{4,5})?\s?${RANGE_WORD}、?\s?(?:the )?$`;
 const LIST_GAP = pattern`^ ?${LIST_WORD} ?$`;

@@ -5,7 +5,7 @@ import { parseEraYear, parseMonthName } from './names';
 
 const JAPANESE_MONTH = compilePattern()`
   (?:(?:(令和|平成)(\d{1,2}|元)|(\d{4}))年 ?)?(?<!\d)(\d{1,2})(?:月?[・、~]\d{1,2})? ?月
-  (?=$|[\s)】〉》≫>\]〕(]|号|の?(?:主な|おもな)?(?:行事|予定|よてい|ぎょうじ|こよみ|スケジュール|カレンダー|イベント|日程)|の?.{0,4}(?:だより|予定))`;
+  (?=$| ?[^\d\s]{0,3}の?行事|[\s)】〉》≫>\]〕(]|号|の?(?:主な|おもな)?(?:行事|予定|よてい|ぎょうじ|こよみ|スケジュール|カレンダー|イベント|日程)|の?.{0,4}(?:だより|予定))`;
 const RELATIVE_MONTH = compilePattern()`(${Object.keys(RELATIVE_MONTH_OFFSETS).join('|')})の`;
 const ENGLISH_MONTH = compilePattern(
   'i',

@@ -1,12 +1,21 @@
-import { containsJapanese } from '../text/patterns';
+import { compilePattern, containsJapanese } from '../text/patterns';
 import { containsKey, createTitleKey } from '../titles/compareTitles';
 import { isPlace, readRowTitle } from '../titles/rowTitle';
 import { readSentenceTitle } from '../titles/sentenceTitle';
 import { DEADLINE_NAME, DEADLINE_WORD, EVENT_NAME, GENERIC_HEADING } from '../vocabulary';
-import { findContextTitle, isNearHeading, takeTitleFromNextLine } from './contextTitle';
+import { EVENT_NOUNS } from '../vocabulary/ja/events';
+import {
+  findContextTitle,
+  findNameInParagraph,
+  isNearHeading,
+  takeTitleFromNextLine,
+} from './contextTitle';
 import { createTitle, TITLE_SOURCE } from './title';
 
 const ROW_START = /^\uE001(?: ?\([^()]*\))?(?:\t| ?[-–:] ?| (?![a-zにはのかまよ]))/;
+// A cell's title may run straight into its description: "2避難訓練火事のときの…".
+const GLUED_TITLE = compilePattern()`^\uE001(?![にはのかまよでをもと、~\d])([^はをがにで、。]{1,12}?${EVENT_NOUNS})(?!${EVENT_NOUNS}|[のをはがにでとへもや、])`;
+const SESSION_NUMBER = /^(?:第?\d+回目?|session \d)[\s:]*\uE001/i;
 const DEADLINE_ACTION = /提出|申し?込み?|回答|支払い?|日|date|by/gi;
 const DEADLINE_SUFFIXES = { ja: '締切', en: 'deadline' };
 
@@ -16,7 +25,8 @@ function isOnlyMention({ statement, role }) {
 
 function readOwnRowTitle({ text, statement: { label, isSentence } }) {
   if (label && !['title', 'other'].includes(label.role) && !EVENT_NAME.test(text)) return null;
-  if (isSentence && !ROW_START.test(text)) return null;
+  const isGlued = (isSentence || /^\uE001[^\s(]{18}/.test(text)) && !ROW_START.test(text);
+  if (isGlued && (isSentence || GLUED_TITLE.test(text))) return GLUED_TITLE.exec(text)?.[1] ?? null;
   const title = readRowTitle(text);
   return title && (EVENT_NAME.test(title) || !GENERIC_HEADING.test(title)) ? title : null;
 }
@@ -30,6 +40,7 @@ function isNoteUnderHeading(mention, rowTitle) {
   const { section, previous, isTableRow } = mention.statement;
   if (mention.role !== 'event' || !section.title || isTableRow || EVENT_NAME.test(rowTitle))
     return false;
+  if (section.isEventName && SESSION_NUMBER.test(mention.text)) return true;
   if (isPlace(rowTitle)) return section.isEventName || previous === section.heading;
   return section.isEventName && previous === section.heading && isOnlyMention(mention);
 }
@@ -48,15 +59,29 @@ function chooseSentenceTitle(mention) {
   const name =
     readSentenceTitle(mention.text, isDeadline) ??
     (statement.dateGroups.length > 1 ? readSentenceTitle(maskDates(statement), isDeadline) : null);
-  if (!name) return findContextTitle(mention);
+  if (!name)
+    return (
+      createTitle(
+        !isDeadline && !isNearHeading(statement) && findNameInParagraph(statement),
+        TITLE_SOURCE.context,
+      ) ?? findContextTitle(mention)
+    );
   if (!isDeadline && section.isEventName) {
     const isNamedByHeading = containsKey(createTitleKey(section.title), createTitleKey(name.text));
     const isExplainedByHeading =
-      name.isGeneric && isOnlyMention(mention) && isNearHeading(statement);
+      name.isGeneric &&
+      isOnlyMention(mention) &&
+      isNearHeading(statement) &&
+      !containsKey(createTitleKey(name.text), createTitleKey(section.title));
     if (isNamedByHeading || isExplainedByHeading)
       return createTitle(section.title, TITLE_SOURCE.heading);
   }
   if (name.isCertain && !name.isBare) return createTitle(name.text, TITLE_SOURCE.sentence);
+  const paragraphName =
+    !isDeadline &&
+    !(section.isEventName && isNearHeading(statement)) &&
+    findNameInParagraph(statement);
+  if (paragraphName) return createTitle(paragraphName, TITLE_SOURCE.context);
   const prefersContext = name.isBare || (section.title && isOnlyMention(mention));
   return (
     (prefersContext && findContextTitle(mention)) || createTitle(name.text, TITLE_SOURCE.context)

@@ -4,6 +4,8 @@ import { NOTIFICATION_WORD, RAIN_WORD } from '../vocabulary';
 import { findOwner } from './findOwner';
 import { TITLE_SOURCE } from './title';
 
+// Keeps the cost of finding an event by its name linear. A month's table has far fewer.
+const MAX_SEARCHED_EVENT_COUNT = 200;
 const MAX_TIME_DISTANCE = 2;
 const TIME_PREPOSITION = /から|より|出発|登[校園]|\b(?:at|from|by)\b/;
 
@@ -20,7 +22,9 @@ function readTime({ label, text, isSentence, isHeading }) {
 function isStrayTime(time, { label, isSentence, index, text, section }, { statement }) {
   if (label || isSentence || time.rank !== TIME_RANK.plain) return false;
   if (statement.label?.role === 'date') return statement.section !== section;
-  return Math.abs(index - statement.index) > MAX_TIME_DISTANCE || /^\D{8,}:/.test(text);
+  return (
+    Math.abs(index - statement.index) > MAX_TIME_DISTANCE || /^\D{8,}:|^[1-6][\d・~]*年/.test(text)
+  );
 }
 
 /** The time beside the date stands, unless it is a reception time or a meeting time is given. */
@@ -44,7 +48,9 @@ function listSessions(owner) {
 
 /** Gives the supplies and times of undated statements to the mention that they belong to. */
 export function attachDetails(mentions, statements) {
-  const titledEvents = mentions.filter(({ title, role }) => title && role === 'event');
+  const titledEvents = mentions
+    .filter(({ title, role }) => title && role === 'event')
+    .slice(0, MAX_SEARCHED_EVENT_COUNT);
   const ownersByLabel = new Map();
   for (const statement of statements.filter(
     ({ dateGroups, section, label }) => dateGroups.length === 0 && (label || !section.isReplySlip),

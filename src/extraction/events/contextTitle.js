@@ -5,6 +5,7 @@ import { createTitle, TITLE_SOURCE } from './title';
 
 const MAX_LOOKBACK_SECTION_COUNT = 6;
 const MAX_LOOKBACK_STATEMENT_COUNT = 8;
+const PAST_REPORT = /(?<!計画し|企画し|ことになり)ました$|でした$|\b(?:thank|was|were|last)\b/i;
 const MAX_HEADING_DISTANCE = 3;
 
 export function isNearHeading({ index, section }) {
@@ -19,7 +20,8 @@ function findNameInPrecedingSentences({ statement, role }) {
     other?.section === statement.section && count < MAX_LOOKBACK_STATEMENT_COUNT;
     count += 1
   ) {
-    const isCandidate = other.isSentence && !other.label && !/ました$/.test(other.text);
+    if (other.dateGroups.length > 0 && other.paragraph !== statement.paragraph) return null;
+    const isCandidate = other.isSentence && !other.label && !PAST_REPORT.test(other.text);
     const name = isCandidate && readSentenceTitle(other.text, role === 'deadline');
     if (
       name &&
@@ -28,6 +30,21 @@ function findNameInPrecedingSentences({ statement, role }) {
     )
       return name.text;
     other = other.previous;
+  }
+  return null;
+}
+
+/** Finds the event in an undated sentence of the same paragraph, just before or after the date. */
+export function findNameInParagraph({ previous, next, paragraph }) {
+  for (const other of [previous, previous?.previous, next]) {
+    if (
+      other?.paragraph !== paragraph ||
+      other.dateGroups.length > 0 ||
+      PAST_REPORT.test(other.text)
+    )
+      continue;
+    const name = other.isSentence && readSentenceTitle(other.text);
+    if (name?.isCertain && !name.isBare) return name.text;
   }
   return null;
 }
@@ -85,15 +102,16 @@ export function takeTitleFromNextLine(mention) {
   )
     return null;
   const text = !next.isSentence && !BOILERPLATE.test(next.text) && readRowTitle(next.text);
-  const continuesList = previous?.isTaken || section.heading?.isTaken || !section.title;
+  const continuesList = section.hasTitlesBelowDates || !section.title;
   if (
     !text ||
     GENERIC_HEADING.test(text) ||
     !(continuesList || next.label || EVENT_NAME.test(text))
   )
     return null;
-  if (isPlace(text) && !section.heading?.isTaken) return null;
+  if (isPlace(text) && !section.hasTitlesBelowDates) return null;
   next.isTaken = true;
+  next.section.hasTitlesBelowDates = true;
   if (next.section !== section) next.section.mentions.unshift(mention);
   return createTitle(text, TITLE_SOURCE.row);
 }

@@ -44,14 +44,26 @@ function rankUsefulness({ date, title, role }, referenceDate) {
   return role === 'rainDate' || !title ? 1 : 0;
 }
 
+/** Removes the cell separators and date placeholders that bracketed text may still hold. */
+function formatField(text, maxLength) {
+  return truncateCharacters(
+    text
+      .replace(/\uE001/g, '')
+      .replace(/\s+/g, ' ')
+      .trim(),
+    maxLength,
+  ).trim();
+}
+
 function createCandidate(event, referenceDate, language) {
   const warning = getWarning(event, referenceDate);
   return {
     dueDate: formatIsoDate(event.date),
-    title: truncateCharacters(event.title ?? DEFAULT_TITLES[language], MAX_TITLE_LENGTH).trim(),
+    title: formatField(event.title ?? '', MAX_TITLE_LENGTH) || DEFAULT_TITLES[language],
     supplies: event.supplies
       .slice(0, MAX_SUPPLY_COUNT)
-      .map((label) => truncateCharacters(label, MAX_SUPPLY_LABEL_LENGTH).trim()),
+      .map((label) => formatField(label, MAX_SUPPLY_LABEL_LENGTH))
+      .filter(Boolean),
     time: event.time?.value ?? null,
     confidence: warning ? WARNING_CONFIDENCES[warning] : scoreConfidence(event),
     sourceFrame: event.frame,

@@ -1,7 +1,10 @@
 import { FAR_FUTURE_DAY_COUNT } from '../dates/resolveDate';
 import { compilePattern } from '../text/patterns';
 import { CANCELLATION, DEADLINE_WORD, POSTPONEMENT, RAIN_WORD } from '../vocabulary';
-import { PAST_MARKERS as ENGLISH_PAST_MARKERS } from '../vocabulary/en/grammar';
+import {
+  PAST_MARKERS as ENGLISH_PAST_MARKERS,
+  POSTPONEMENTS as ENGLISH_POSTPONEMENTS,
+} from '../vocabulary/en/grammar';
 import { DEADLINE_VERBS } from '../vocabulary/ja/events';
 import * as ja from '../vocabulary/ja/grammar';
 
@@ -17,14 +20,27 @@ const BIRTH_OR_REVISION =
 const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に(?!.{0,6}(?:登[校園]|集合|来て|お越し))|$|\)|で[すお]|と(?:な|し)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
 const DEADLINE_BEFORE =
   /\b(?:by|before|due(?: back| in)?(?: on)?|no later than|(?:orders|entries|bookings|applications|nominations|registrations?|sales|store) (?:will )?closes?(?: on)?)(?: \S+ on)?:? $/i;
+const ROW_DEADLINE = /^[^\t]{0,14}(?:締|〆|しめきり|期限)|^ ?まで|\bdue\b/i;
+const CONDITION = /場合|ことがあ|可能性|かどうか|[とに]なっても|か延期|\b(?:if|may|might)\b(?! \d)/;
+const NEW_DATE_AFTER = pattern`^[^、]{0,12}?(?:[にへ]、?(?:日程を)?(?:${ja.POSTPONEMENTS}|実施|行い|なり)|となり)`;
+const NEW_DATE_BEFORE = pattern`\b${ENGLISH_POSTPONEMENTS}\b.*\b(?:to|until|for):? $|\bnow (?:\w+ ){0,3}$`;
+const CALLED_OFF = pattern`(?:${ja.CANCELLATIONS}|延期)(?:し|と|に|いた|させ|です|$)|\b(?:is|are|was|been|be) (?:now )?(?:cancell?ed|called off|postponed)(?! for)`;
 // A month's table may start a few days before its issue date; older rows are a record.
 const MAX_STALE_ROW_DAY_COUNT = 10;
+const MAX_TIMESTAMP_INDEX = 3;
 const MAX_PAST_DAY_COUNT = 366;
 
 /** Whether the date belongs to a report of something done, a birth date or the like. */
 export function isReport({ date, isYearPrinted }, { before, after, statement }, context) {
   const dayOffset = date.epochDay - context.issueDate.epochDay;
   if (dayOffset < -MAX_PAST_DAY_COUNT || BIRTH_OR_REVISION.test(before)) return true;
+  const isTimestamp =
+    isYearPrinted &&
+    statement.index < MAX_TIMESTAMP_INDEX &&
+    dayOffset <= 0 &&
+    statement.isSentence &&
+    /^\s/.test(after);
+  if (isTimestamp) return true;
   const isRolledForward = !isYearPrinted && dayOffset > FAR_FUTURE_DAY_COUNT;
   const isMonthless = statement.dateGroups.every(
     ({ tokens }) => tokens[0].month === null && tokens[0].day !== null,
@@ -48,20 +64,25 @@ export function isReport({ date, isYearPrinted }, { before, after, statement }, 
   );
 }
 
-/** Returns 'event', 'deadline', 'rainDate', or 'cancelled' for a date that no longer holds. */
-export function getMentionRole({ before, after, statement, isLast, isFirst }) {
+function isCalledOff({ before, after, statement: { text } }, nextPart) {
+  const isChanged = CANCELLATION.test(text) || POSTPONEMENT.test(text);
+  if (!isChanged || RAIN_WORD.test(text) || CONDITION.test(text)) return false;
+  if (NEW_DATE_AFTER.test(after) || NEW_DATE_BEFORE.test(before)) return false;
+  const isReplaced =
+    nextPart &&
+    (NEW_DATE_AFTER.test(nextPart.after) || NEW_DATE_BEFORE.test(after + nextPart.before));
+  return Boolean(isReplaced) || CALLED_OFF.test(after);
+}
+
+/** Returns 'event', 'deadline, 'rainDate', or 'cancelled' for a date that no longer holds. */
+export function getMentionRole(part, nextPart) {
+  const { before, after, statement, isFirst } = part;
   const labelRole = statement.label?.role;
   if (labelRole === 'rainDate' || labelRole === 'deadline') return labelRole;
-  const ownsRow = !statement.isSentence && isFirst && before === '';
-  if (ownsRow)
-    return /^[^\t]{0,14}(?:締|〆|しめきり|期限)|^ ?まで/.test(after) || /\bdue\b/i.test(after)
-      ? 'deadline'
-      : 'event';
+  if (!statement.isSentence && isFirst && before === '')
+    return ROW_DEADLINE.test(after) ? 'deadline' : 'event';
   if (RAIN_WORD.test(before) || /^[^、\uE001]{0,3}予備日/.test(after)) return 'rainDate';
-  const isConditional = RAIN_WORD.test(after) || /場合|\bif\b/i.test(after);
-  const isMoved = !isLast && POSTPONEMENT.test(statement.text) && !RAIN_WORD.test(statement.text);
-  if (statement.isSentence && (isMoved || (CANCELLATION.test(after) && !isConditional)))
-    return 'cancelled';
+  if (statement.isSentence && isCalledOff(part, nextPart)) return 'cancelled';
   const isDeadline =
     DEADLINE_AFTER.test(after) ||
     DEADLINE_BEFORE.test(before) ||

@@ -7,6 +7,8 @@ import { TITLE_SOURCE } from './title';
 
 const RAIN_DATE_SUFFIXES = { ja: '(予備日)', en: ' (rain date)' };
 const MAX_UNTITLED_PAGE_DATE_COUNT = 20;
+// Keeps the cost linear. No real day has this many events.
+const MAX_COMPARED_EVENT_COUNT = 20;
 const SUPPLIES_TITLES = { ja: '持ち物', en: 'Things to bring' };
 
 /** A rain date takes the title of the event before it, and none of its supplies. */
@@ -112,10 +114,11 @@ export function mergeMentions(mentions, language) {
     for (const resolved of listEventDates(mention)) {
       const dayEvents = eventsByDay.get(resolved.date.epochDay) ?? [];
       eventsByDay.set(resolved.date.epochDay, dayEvents);
+      const recentEvents = dayEvents.slice(-MAX_COMPARED_EVENT_COUNT);
       const event =
-        dayEvents.find(
+        recentEvents.find(
           (other) => other.title && title && areKeysSimilar(other.titleKey, titleKey),
-        ) ?? dayEvents.find((other) => isSameEvent(other, mention));
+        ) ?? recentEvents.find((other) => isSameEvent(other, mention));
       if (event) mergeInto(event, mention, resolved);
       else
         dayEvents.push({

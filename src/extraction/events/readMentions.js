@@ -49,7 +49,6 @@ function splitAtDates(statement) {
       before: text.slice(start, group.start),
       after: text.slice(group.end, end),
       isFirst: index === 0,
-      isLast: !next,
     };
     start = end;
     return part;
@@ -59,6 +58,14 @@ function splitAtDates(statement) {
 /** A bracketed "(~24日)" only ends the row's range. */
 function isRangeEnd({ before, isFirst }) {
   return !isFirst && /(?:~|\buntil |\bthrough )$/.test(before);
+}
+
+function isNotificationTime(text, { isSentence }) {
+  return (
+    isSentence &&
+    /(?:メール|連絡|電話|配信)[^、]{0,8}(?:ます|ください)$/.test(text) &&
+    !/、/.test(text.replace(/^.{0,6}、/, ''))
+  );
 }
 
 function isEmptyTableRow({ isTableRow, text, dateGroups: [group], label, next }) {
@@ -73,18 +80,19 @@ function isEmptyTableRow({ isTableRow, text, dateGroups: [group], label, next })
 /** @returns {Mention[]} */
 export function readMentions(statement, context) {
   if (statement.dateGroups.length === 0 || isEmptyTableRow(statement)) return [];
-  return flatMap(splitAtDates(statement), (part) => {
+  const parts = splitAtDates(statement);
+  return flatMap(parts, (part, index) => {
     const dates = part.group.dates.filter((date) => !isReport(date, part, context));
     if (dates.length === 0 || isRangeEnd(part)) return [];
     const text = part.before + DATE_MASK + part.after;
-    const role = getMentionRole(part);
+    const role = getMentionRole(part, parts[index + 1]);
     return {
       statement,
       dates,
       role,
       text,
       isRelative: isRelativeGroup(part.group),
-      time: role === 'deadline' ? null : findStartTime(text),
+      time: role === 'deadline' || isNotificationTime(text, statement) ? null : findStartTime(text),
       supplies: readSupplies(text, statement),
       title: null,
       titleKey: null,

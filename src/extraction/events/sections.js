@@ -1,7 +1,7 @@
 import { readHeadingTitle } from '../titles/cleanTitle';
 import { BIRTHDAY_HEADING, EVENT_NAME, NOTICE_SUFFIX, REPLY_SLIP_MARKER } from '../vocabulary';
 
-const MAX_SLIP_MARKER_LENGTH = 60;
+const MAX_SLIP_MARKER_LENGTH = 120;
 
 function createSection(heading, previous, isReplySlip) {
   const title = heading ? readHeadingTitle(heading.text) : null;
@@ -15,6 +15,7 @@ function createSection(heading, previous, isReplySlip) {
     isEventName,
     isReplySlip,
     isBirthdayList: heading !== null && BIRTHDAY_HEADING.test(heading.text),
+    hasTitlesBelowDates: false,
     previous,
     mentions: [],
     mentionCounts: {},

@@ -8,6 +8,8 @@ import {
 } from './geometry';
 
 const MAX_ROW_GAP_RATIO = 7;
+// Keeps the cost linear on input that is not a real page.
+const MAX_COLUMN_COUNT = 200;
 const MIN_BARE_DAY_COUNT = 3;
 const MIN_ASCENDING_SHARE = 0.6;
 const DATE_CELL_CONTINUATION = /^[~(]|^\d{1,2}[:時.]|^\S{1,2}$/;
@@ -54,7 +56,10 @@ export function findDateColumns(lines) {
     if (line.dateCell) {
       const column = openColumns.find((openColumn) => isBelow(getDateBox(line), openColumn));
       if (column) column.anchors.push(line);
-      else openColumns.push(columns[columns.push({ anchors: [line] }) - 1]);
+      else if (columns.length < MAX_COLUMN_COUNT) {
+        columns.push({ anchors: [line] });
+        openColumns.push(columns.at(-1));
+      }
     } else if (
       openColumns.length > 0 &&
       !DATE_CELL_CONTINUATION.test(line.text) &&

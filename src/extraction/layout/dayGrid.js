@@ -7,6 +7,7 @@ export const MIN_DAY_COLUMN_COUNT = 4;
 export const LABEL_COLUMN_INDEX = -1;
 
 const DAYS_PER_WEEK = 7;
+const MAX_ROW_LENGTH = 40;
 const MAX_CELL_WIDTH_RATIO = 1.15;
 const MAX_ROW_GAP_RATIO = 3.5;
 
@@ -21,7 +22,7 @@ function findWeekdayHeaders(row) {
 
 /** Returns the lines of `row` that head day columns: dates, weekdays, or numbers above weekdays. */
 export function findDayHeaders(row, nextRow = []) {
-  if (row.length < MIN_DAY_COLUMN_COUNT) return null;
+  if (row.length < MIN_DAY_COLUMN_COUNT || row.length > MAX_ROW_LENGTH) return null;
   const acceptsNumbers = findWeekdayHeaders(nextRow)?.every(({ text }) => !/\d/.test(text));
   const dateLines = row.filter(
     (line) => isDateLine(line) && (acceptsNumbers || !line.dateCell.isBare),

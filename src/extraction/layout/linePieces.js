@@ -20,6 +20,7 @@ const MAX_STACKED_LABEL_GAP = 20;
 const MAX_WORD_LENGTH = 12;
 const TIME_ONLY =
   /^\d{1,2}[:.時](?:\d\d分?)?(?: ?[ap]m)?(?: ?[~–-] ?(?:\d{1,2}[:.]\d\d(?: ?[ap]m)?)?)?$/i;
+const MAX_JOINED_LENGTH = 200;
 const NEARBY_LINE_COUNT = 12;
 
 function isBareLabel({ text }) {
@@ -40,7 +41,7 @@ function isDateTitle({ text }) {
 function belongsToSameLine(line, nextLine) {
   const gap = (nextLine.left - line.right) / getHeight(line);
   if (TIME_ONLY.test(line.text) && gap < MAX_LABEL_GAP) return !TIME_ONLY.test(nextLine.text);
-  if (gap > MAX_DATE_GAP) return false;
+  if (gap > MAX_DATE_GAP || line.text.length > MAX_JOINED_LENGTH) return false;
   if (gap < MAX_WORD_GAP && Math.min(line.text.length, nextLine.text.length) < MAX_WORD_LENGTH)
     return true;
   if (/^(?:\d ?)?\D$|^\d$/.test(line.text)) return nextLine.text.length === 1 || gap < 3;

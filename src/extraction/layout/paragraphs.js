@@ -15,7 +15,7 @@ import { getHeight, getWidth, overlapsHorizontally } from './geometry';
 const pattern = compilePattern();
 
 const SENTENCE_END = compileEnding`(?:[。!?♪]|(?<!\b${MONTHS}|\b${WEEKDAYS})\.|:|ます|ください|です)[)」"]?`;
-const OPEN_END = compileEnding`(?:[、,~&]|\d[月年]|\b(?:${FUNCTION_WORDS}|${WEEKDAYS})|[^ぁ-ゖ][をがはにので]|までに)`;
+const OPEN_END = compileEnding`(?:[、,~&]|\d月|(?:\d{4}|[和成]\d+)年|\b(?:${FUNCTION_WORDS}|${WEEKDAYS})|[^ぁ-ゖ][をがはにので]|までに)`;
 const DEPENDENT_START =
   /^(?:[、。ーっゃゅょァィゥェォッャュョん)」を]|\([日月火水木金土]\)|[日月][(\d]|まで|[ぁ-ゖ]{1,2}。|[にはがので][、一-鿿])/;
 const PROSE_WORD = pattern`[、。,]|[^ぁ-ゖ][をがは]|\b${FUNCTION_WORDS}\b.*\b${FUNCTION_WORDS}\b`;
@@ -112,6 +112,10 @@ function isWrapped(rows, index, paragraph) {
     /^[【〈《≪<[]/.test(nextText) ||
     parseLabel(nextText)
   )
+    return false;
+  if (line.dateCell?.isAlone && /^20\d\d\b(?![/.年-])/.test(nextText)) return true;
+  if (line.dateCell?.isAlone && /^[~–]\s?\d/.test(nextText)) return true;
+  if (/^[\d\s]+$/.test(nextText) && !/(?:月|[A-Z][a-z]+,?|\d(?:st|nd|rd|th),?)$/.test(text))
     return false;
   if (DEPENDENT_START.test(nextText) && !/^[日月]\(曜/.test(nextText)) return true;
   if (paragraph.lines[0].dateCell && nextLine.dateCell)

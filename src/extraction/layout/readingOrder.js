@@ -5,6 +5,8 @@ import { getBoundingBox, getWidth, groupIntoRows } from './geometry';
 
 const GUTTER_OFFSET_RATIO = 0.4;
 const MIN_HEADING_GAP_RATIO = 0.3;
+// These two keep the cost linear on input that is not a real page.
+const MAX_GUTTER_COUNT = 40;
 const MAX_RECURSION_DEPTH = 8;
 
 function startsSection({ text, sizeRatio }) {
@@ -22,7 +24,7 @@ function listGutters(boxes, lineHeight) {
     if (neighbors.some(({ right }) => right < x))
       gutters.set(key, Math.min(x, gutters.get(key) ?? x));
   });
-  return [...gutters.values()];
+  return [...gutters.values()].slice(0, MAX_GUTTER_COUNT);
 }
 
 function sumWidths(boxes) {

@@ -13,6 +13,7 @@ const SINGLE_CHARACTER = new RegExp(`^[${JAPANESE}、。「」()]$`);
 
 const isDate = (row) => Boolean(row?.dateCell?.isAlone);
 const isWeekday = (row) => Boolean(row) && parseWeekdayCell(row.text) !== null;
+const startsWithWeekday = (row) => isWeekday(row) || /^\(?[日月火水木金土]\)?\s/.test(row.text);
 const isMonth = (row) => /^\d{1,2}月$/.test(row?.text);
 const isLabel = (row) =>
   Boolean(row) && row.text.length < 16 && parseLabel(splitMarker(row.text).body)?.value === '';
@@ -21,7 +22,7 @@ const isTitle = (row) =>
   !row.dateCell &&
   !row.isTableRow &&
   !isSentence(row.text) &&
-  !getHeaderRole(row.text) &&
+  (!getHeaderRole(row.text) || EVENT_NAME.test(row.text)) &&
   !isWeekday(row);
 
 function joinRows(rows, separator) {
@@ -50,7 +51,7 @@ function findColumn(rows, start, count, predicate, allowsLonger) {
 }
 
 /** Pairs a run of key cells at `start` with the run of as many value cells that follows it. */
-function zipColumns(rows, start, { isKey, isValue, separator, allowsLonger }) {
+function zipColumns(rows, start, { isKey, isValue, separator, isValueFirst, allowsLonger }) {
   if (!isKey(rows[start]) || (start > 0 && isKey(rows[start - 1]))) return;
   const count = countRun(rows, start, isKey);
   const first =
@@ -66,7 +67,9 @@ function zipColumns(rows, start, { isKey, isValue, separator, allowsLonger }) {
   if (first < 0) return;
   const zipped = rows
     .slice(start, start + count)
-    .map((row, index) => joinRows([row, rows[first + index]], separator));
+    .map((row, index) =>
+      joinRows(isValueFirst ? [rows[first + index], row] : [row, rows[first + index]], separator),
+    );
   rows.splice(start, first + count - start, ...zipped);
 }
 
@@ -76,8 +79,8 @@ const isEventTitle = (row) => !row.dateCell && EVENT_NAME.test(row.text) && isTi
 
 const COLUMN_PAIRS = [
   { isKey: isMonth, isValue: (row) => Boolean(row.dateCell), separator: ' ' },
-  { isKey: isDate, isValue: isWeekday, separator: ' ' },
-  { isKey: isWeekday, isValue: isDate, separator: ' ' },
+  { isKey: isDate, isValue: startsWithWeekday, separator: ' ' },
+  { isKey: startsWithWeekday, isValue: isDate, separator: ' ', isValueFirst: true },
   {
     isKey: (row) => isDate(row) && !row.dateCell.isBare,
     isValue: isTitle,

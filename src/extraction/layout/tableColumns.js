@@ -79,7 +79,7 @@ function isAlignedWithRows({ items }, { anchors }, lineHeight) {
 /** Without a header, a column of labels, prose or distant bullets is other text beside the dates. */
 function canHoldTitles(column, { edgeColumn, lineHeight }, isRightSide) {
   const { items } = column;
-  if (!isRightSide) return !items.some(({ text }) => isSentence(text));
+  if (!isRightSide) return !items.some(({ text }) => isSentence(text) || splitMarker(text).marker);
   const isDistant = getDistance(column, edgeColumn) > MAX_BULLET_DISTANCE_RATIO * lineHeight;
   return !(
     isDistant && isMostly(items, ({ text }) => splitMarker(text).marker || isSentence(text))

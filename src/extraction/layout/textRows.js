@@ -2,6 +2,8 @@
 import { flatMap } from '../flatMap';
 import { getHeaderRole } from '../text/labels';
 import { normalizeText } from '../text/normalizeText';
+import { findTimes } from '../times/findTimes';
+import { END_WORD } from '../vocabulary';
 import { markDateCells } from './dateCells';
 import { joinStackedCells } from './stackedCells';
 import { createHeaderRow, createTableRows } from './tableRow';
@@ -34,7 +36,14 @@ function readHeader(rawText) {
     if (dayCells.length >= MIN_DAY_COLUMN_COUNT && dayCells.length >= cells.length - 1)
       return { separator, dayCells };
     const roles = cells.map(({ text }) => getHeaderRole(text));
-    if (roles.includes('date') && roles.filter(Boolean).length >= Math.max(2, roles.length - 1)) {
+    const hasValue =
+      cells.some(({ text }) => /\d\D*\d/.test(text) && !getHeaderRole(text)) ||
+      /^\d/.test(cells[0].text);
+    if (
+      !hasValue &&
+      roles.includes('date') &&
+      roles.filter(Boolean).length >= Math.max(2, roles.length - 1)
+    ) {
       return {
         separator,
         cells,
@@ -50,7 +59,7 @@ function toCell(role, line) {
 }
 
 /** Returns one row for each date of a table line, or null if its cells do not fit the header. */
-function readTableLine(rawText, { roles, separator }) {
+function readTableLine(rawText, { roles, separator, cells: headerCells }) {
   // Only tabs and bars keep empty cells. With spaces, only cells at the end may be missing.
   const texts = [separator, ...CELL_SEPARATORS]
     .map((candidate) => splitCells(rawText, candidate))
@@ -60,6 +69,12 @@ function readTableLine(rawText, { roles, separator }) {
     );
   if (!texts) return null;
   const lines = createCells(texts);
+  // Split at spaces, a time may have slipped out of the date's cell into the next column.
+  const isShifted = (line, index) =>
+    roles[index] === 'other' &&
+    findTimes(line.text).length > 0 &&
+    !END_WORD.test(headerCells[index].text);
+  if (lines.some(isShifted)) return null;
   const starts = flatMap(roles, (role, index) =>
     index === 0 || (role === roles[0] && role === 'date') ? [index] : [],
   );

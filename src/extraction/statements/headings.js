@@ -20,6 +20,8 @@ const LIST_MARKER = /[・•□☐-]/;
 const NON_HEADING =
   /^[(\d\s:~-]+\)?$|^\(.*\)$|^(?:(?:[日月火水木金土]|[A-Z][a-z]{2}) ){3}|[、,]$|\d ?円| ・|[$£]\d/;
 const ORGANIZATION_SUFFIX = /(?:父母の|保護者|後援|育成|子ども|自治|町内|教育委員)会$/;
+const CAPITALIZED_HEADING = /^[A-Z]{3}[A-Z\d '&!-]{4,}$/;
+const TIME_LINE = /^\d{1,2}[:.時][\d\s:.~–時分apm-]+$/i;
 const BRACKETED_HEADING = /^[【〈《≪<[].*[】〉》≫>\]]$/;
 
 export function markMonthHeadings(statements) {
@@ -52,6 +54,7 @@ export function hasHeadingCue({ text, marker, sizeRatio }) {
     sizeRatio > LARGE_TEXT_RATIO ||
     HEADING_MARKER.test(marker) ||
     BRACKETED_HEADING.test(text) ||
+    (CAPITALIZED_HEADING.test(text) && !marker) ||
     NOTICE_SUFFIX.test(removeParentheses(text)) ||
     GENERIC_HEADING.test(text)
   );
@@ -84,7 +87,9 @@ export function markHeadings(statements) {
         (next.isSentence || next.label || next.dateGroups.length > 0) &&
         (!LIST_MARKER.test(marker) || next.marker !== marker);
       const isEventName = EVENT_NAME.test(text.replace(ORGANIZATION_SUFFIX, ''));
+      const isVenue = TIME_LINE.test(statement.previous?.text);
       const isOtherLine =
+        isVenue ||
         PLACE.test(text) ||
         BOILERPLATE.test(text) ||
         ((/[、,]/.test(text) || marker) && isSupplyList(text));

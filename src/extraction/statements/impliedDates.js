@@ -1,12 +1,12 @@
 // Rows whose date is not printed in them, but follows from the rows above.
 import { ANY_WEEKDAY, parseWeekday } from '../dates/names';
 import { compilePattern } from '../text/patterns';
-import { EVENT_NAME, GENERIC_HEADING, MASTHEAD_WORD, WEEK_HEADING } from '../vocabulary';
+import { END_WORD, EVENT_NAME, GENERIC_HEADING, MASTHEAD_WORD, WEEK_HEADING } from '../vocabulary';
 import { hasHeadingCue } from './headings';
 
 const DAYS_PER_WEEK = 7;
 const MAX_WEEK_HEADING_DISTANCE = 12;
-const MAX_EXTRA_EVENT_COUNT = 3;
+const MAX_EXTRA_EVENT_COUNT = 7;
 const WEEKDAY_ROW = compilePattern()`^\(?(${ANY_WEEKDAY})(?:曜日?|\.)?\)?(?=$|[\t:]| [-–]|(?<![a-z]) )`;
 const NEXT_WEEK = /来週|らいしゅう|next week|week ahead/i;
 
@@ -74,7 +74,7 @@ function isUndatedLine(statement) {
   return (
     statement?.dateGroups.length === 0 &&
     !statement.isSentence &&
-    !statement.label &&
+    (!statement.label || (statement.label.role === 'title' && statement.text === '')) &&
     !statement.monthHeading &&
     statement.marker !== '※' &&
     !hasHeadingCue(statement)
@@ -102,7 +102,8 @@ export function dateFurtherEvents(statements) {
       !isDatedRow(row.previous.previous);
     if (isTitleFirst || isAlone(row) !== isAlone(next)) continue;
     for (const line of lines.slice(Number(isAlone(row)))) {
-      if (EVENT_NAME.test(line.text)) addDate(line, 0, { ...getFirstToken(row), isBare: false });
+      if (EVENT_NAME.test(line.text) && !END_WORD.test(line.text))
+        addDate(line, 0, { ...getFirstToken(row), isBare: false });
     }
   }
 }

@@ -1,5 +1,6 @@
 import { flatMap } from '../flatMap';
 import { findDateGroups } from '../dates/findDateGroups';
+import { JAPANESE_WEEKDAY } from '../dates/names';
 import { uniteFrames } from '../layout/geometry';
 import { splitOutsideBrackets } from '../text/brackets';
 import {
@@ -8,12 +9,17 @@ import {
   parseNamedSuppliesLabel,
   splitMarker,
 } from '../text/labels';
-import { findMatches } from '../text/patterns';
+import { compilePattern, findMatches } from '../text/patterns';
 import { isSentence, isTerminatedSentence, SENTENCE_BOUNDARY } from '../text/sentences';
 
 // Bounds the work on one statement. No real sentence or row is this long.
 const MAX_STATEMENT_LENGTH = 400;
 const LABEL_HINT = /\D:|[物品【〈《≪<[〔]|もの/;
+const ROW_DATE = compilePattern('g')`
+  (?<![\d月~(]|[)\d][・、,.]|から)(?:\d{1,2}月)?\d{1,2}日\(${JAPANESE_WEEKDAY}\)(?![にはのかまよでをもとがへ、)])
+  |(?<=^|\s)\d{1,2}\s${JAPANESE_WEEKDAY}(?=\s|$)`;
+const MIN_RUN_ON_ROW_COUNT = 3;
+const MIN_RUN_ON_LENGTH = 24;
 const STATEMENT_CHUNK = new RegExp(
   `[^]{1,${MAX_STATEMENT_LENGTH}}(?=\\s|$)|[^]{${MAX_STATEMENT_LENGTH}}`,
   'g',
@@ -62,6 +68,17 @@ function splitDatedLabel(text) {
   return parseLabel(labelText) ? [text.slice(0, end), labelText] : [text];
 }
 
+/** A web page's table may arrive as one line: "2日(水)健診 4日(金)遠足8日(火)誕生会". */
+function splitRunOnRows(text) {
+  const starts =
+    text.length > MIN_RUN_ON_LENGTH ? findMatches(ROW_DATE, text).map(({ index }) => index) : [];
+  if (starts.length < MIN_RUN_ON_ROW_COUNT || /\([日月火水木金土]\)[^ぁ-ヺ一-鿿]*$/.test(text))
+    return [text];
+  return [0, ...starts]
+    .map((start, index) => text.slice(start, starts[index]).trim())
+    .filter(Boolean);
+}
+
 function splitSentence(text) {
   if (text.length > MAX_STATEMENT_LENGTH)
     return flatMap(text.match(STATEMENT_CHUNK), (chunk) => splitSentence(chunk.trim()));
@@ -70,7 +87,10 @@ function splitSentence(text) {
 }
 
 function splitParagraph(text) {
-  return flatMap(splitOutsideBrackets(text, SENTENCE_BOUNDARY), splitSentence);
+  return flatMap(
+    flatMap(splitOutsideBrackets(text, SENTENCE_BOUNDARY), splitRunOnRows),
+    splitSentence,
+  );
 }
 
 function readLabel(body) {
@@ -102,7 +122,7 @@ export function readStatements(paragraphs) {
       end = start + part.length;
       const { marker, body } = splitMarker(part);
       const label = readLabel(body);
-      const text = (label ? label.value : body).replace(/[.!]+$(?<=[a-z\d)]{2}[.!]+)/, '');
+      const text = (label ? label.value : body).replace(/[.!]{1,5}$(?<=[a-z\d)]{2}[.!]{1,5})/, '');
       const hasFullStop = /[。.!]/.test(paragraph.text.slice(end - 1, end + 1));
       statements.push({
         index: statements.length,

@@ -1,6 +1,7 @@
 import { isBareGroup } from '../dates/findDateGroups';
 
 const MIN_RUN_LENGTH = 2;
+const MIN_SENTENCE_RUN_LENGTH = 4;
 const MAX_SKIPPED_STATEMENT_COUNT = 4;
 
 const PAGE_NUMBER = /(?:^|\d{3}\s|裏面.{0,12}|ページ|page )[(\s-]*([1-4]) ?\/ ?([1-4])[)\s-]*$/i;
@@ -31,7 +32,6 @@ export function filterBareDays(statements) {
     const previous = runs.at(-1)?.at(-1);
     const continuesRun =
       previous &&
-      !statement.isSentence &&
       statement.index - previous.index <= MAX_SKIPPED_STATEMENT_COUNT &&
       !statements.slice(previous.index, statement.index).some(({ monthHeading }) => monthHeading) &&
       getFirstToken(statement).day >= getFirstToken(previous).day;
@@ -47,7 +47,7 @@ export function filterBareDays(statements) {
       (run.length >= MIN_RUN_LENGTH && followsMonthHeading(statements, first.index));
     const isSchedule =
       !first.label &&
-      !first.isSentence &&
+      (run.length >= MIN_SENTENCE_RUN_LENGTH || !run.some(({ isSentence }) => isSentence)) &&
       (isAfterDatedRow || (isUnderMonth && (run.length === 1 || !isItemNumbering(run))));
     if (!isSchedule) run.forEach((statement) => statement.dateGroups.shift());
   }

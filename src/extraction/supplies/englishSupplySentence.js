@@ -11,7 +11,7 @@ const REQUIREMENT = /^(?!.*\bno )(.+?) (?:is|are|will be) (?:required|needed|ess
 const NEGATION = pattern`\b${NEGATIONS} (?:\w+ ){0,3}$`;
 const TERMINATOR = pattern`,? ${LIST_TERMINATORS}\b| [-–] |[\t\uE001]|,? (?:and )?${BRING_VERBS} |,? (?:is|are|will) `;
 const NON_SUPPLY =
-  /\b(?:child(?:ren)?|famil(?:y|ies)|friends?|siblings?|parents?|grandparents|everyone|questions|smiles?|volunteers?|helpers?|help|e-?mail|message|together|home|back|that|you|we|they)\b(?!')/i;
+  /\b(?:child(?:ren)?|famil(?:y|ies)|friends?|siblings?|parents?|grandparents|everyone|questions|smiles?|volunteers?|helpers?|help|e-?mail|message|together|accordingly|anything|home|back|that|you|we|they)\b(?!')/i;
 
 /** Reads the things that a sentence asks for. In `text`, U+E001 stands for each date. */
 export function readEnglishSupplies(text) {
@@ -20,7 +20,11 @@ export function readEnglishSupplies(text) {
   if (requiredItems.some(isKnownSupply)) return requiredItems;
   return flatMap(findMatches(REQUEST, text), (match) => {
     const before = text.slice(0, match.index);
-    if (NEGATION.test(before) || /\b(?:we|I|no) $/i.test(before)) return [];
+    if (
+      NEGATION.test(before) ||
+      (/\b(?:we|I|no) $/i.test(before) && !/^(?:suggest|recommend)/.test(match[0]))
+    )
+      return [];
     const rest = text.slice(getMatchEnd(match));
     const listText = rest.slice(0, TERMINATOR.exec(maskBrackets(rest))?.index);
     const items = splitSupplyList(listText).filter(

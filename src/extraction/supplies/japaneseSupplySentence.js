@@ -7,18 +7,19 @@ import { isKnownSupply, splitSupplyList } from './splitSupplyList';
 
 const REQUEST = compilePattern(
   'g',
-)`(?:([をがも])|の(?=ご?(?:用意|準備|持参))|(?=ご?持参))[、 ]?(?:${BRING_ADVERBS}[、 ]?)*(${BRING_VERBS})`;
+)`(?:([をがもは])|の(?=ご?(?:用意|準備|持参))|(?=ご?持参))[、 ]?(?:${BRING_ADVERBS}[、 ]?)*(${BRING_VERBS})`;
 const NEGATION = compilePattern()`^[^、]{0,8}${NEGATIONS}|^[^、]{0,8}(?:ました|いただき、)`;
 // "ビー玉を使います" names a supply when a request without an object follows it.
 const USE_VERB = '(?:を(?:使います|使用します|つかいます|使う|使用する)|が(?:いります|要ります))';
 const OBJECTLESS_REQUEST = `(?:${BRING_ADVERBS}|[、\uE001])*${BRING_VERBS}`;
 const USE_WITH_REQUEST = compilePattern()`${USE_VERB}(?:ので|ため|から)${OBJECTLESS_REQUEST}`;
+const PREPARATION = compilePattern()`(?:には?(?:記名を?し|名前を書い)|(?:のみ|は)洗濯を?し)て?、?(?=${OBJECTLESS_REQUEST})`;
 const USE = compilePattern()`(?:${USE_VERB}|を(?:配りました|配[付布]しました|持ち帰りま(?:す|した)))$`;
 const BARE_REQUEST = compilePattern()`^(?:${OBJECTLESS_REQUEST}|[^を]*持たせて)`;
 const DEFINITION =
   /(?:持ち物|もちもの|持って[く来]る(?:もの|物)|(?:用意|準備)する(?:もの|物)|必要な(?:もの|物))は、?(.+?)(?:です|になります|となります|$)/;
 const CLAUSE_END = compilePattern('g')`
-  ${EVENT_NOUNS} |ので、?|ため[にの]?、?|(?<=[」科工])で|までに|(?<![ぁ-ゖ])(?:には?|から|で|は)、|として|ますが|ですが|[\t:]|\uE001~?(?:開始|集合|出発|の朝)?の?[にはも]?[、 ]?
+  ${EVENT_NOUNS} |\) |ても(?![よい良か構大])、?|[^、と・ ](?=「)|ので、?|ため[にの]?、?|(?<=[」科工])で|までに|(?<![ぁ-ゖ])(?:には?|から|で|は)、|として|ますが|ですが|[\t:]|\uE001~?(?:開始|集合|出発|の朝)?の?[にはも]?[、 ]?
   |(?:[^ぁ-ゖ、・と の]|[にでてとへ]|さん|ども|たち|とき)は、?(?!さみ|ちまき|き[な慣替])
   |[をが][^、]{0,10}[^、][しりきみて]、|(?:さて|また|なお|当日|毎日|必ず|各自|ながら|よう|際|場合|上|うえ|方|さんに|様に)、|^(?:当日|毎日|必ず|各自で?|お子さ[んま]に)は?、?`;
 const ABSTRACT_NOUN =
@@ -36,6 +37,7 @@ function readItemsBefore(text, maskedText, start, end) {
 export function readJapaneseSupplies(sentence, nextSentence) {
   const text = sentence
     .replace(USE_WITH_REQUEST, 'を持たせて')
+    .replace(PREPARATION, 'を')
     .replace(USE, (match) => (BARE_REQUEST.test(nextSentence) ? 'を持たせて' : match));
   const definition = DEFINITION.exec(text);
   if (definition) return splitSupplyList(definition[1]);
@@ -45,6 +47,7 @@ export function readJapaneseSupplies(sentence, nextSentence) {
     const items = readItemsBefore(text, maskedText, start, match.index);
     start = getMatchEnd(match);
     if (NEGATION.test(text.slice(match.index))) return [];
+    if (match[1] === 'は') return items.filter(isKnownSupply);
     // 持たせる always takes an object to bring; 準備 and 必要 often take an abstract one.
     const isCertain = /持|もた|もっ/.test(match[2]);
     return items.filter(

@@ -50,7 +50,7 @@ export function readSupplies(text, statement) {
   if (statement.isHeading || (statement.isTaken && !/\(/.test(text))) return [];
   const requestedItems = readRequest(text, statement.next?.text);
   if (requestedItems.length > 0 || isSentence || label) return requestedItems;
-  if (dateGroups.length > 0) return readRowSupplies(text);
+  if (dateGroups.length > 0) return statement.section.isReplySlip ? [] : readRowSupplies(text);
   const isListed = (marker !== '' && marker !== '※') || isTableRow || /[、,]/.test(text);
   return isListed && !/\d円|[をがは]\S*[るうむく]$/.test(text) && isSupplyList(text)
     ? splitSupplyList(text)

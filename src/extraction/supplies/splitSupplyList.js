@@ -15,11 +15,11 @@ const pattern = compilePattern('g');
 
 const SEPARATOR = pattern`[、;\t${BULLETS}]|,(?!\d{3})|(?<!\d)/(?!\d)|\(\d{1,2}\)|(?<=^|\s)\d{1,2}[.)](?!\d)|(?<=[${JAPANESE}])\.`;
 const JAPANESE_CONJUNCTION = pattern`
-  (?<=[^${HIRAGANA}\s]) ?と(?![うきしもこ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|(?<=${SUPPLY_NOUNS})と(?=${SUPPLY_NOUNS})|(?<=[^${HIRAGANA}\s])や(?=\S{2})|及び|および|に加えて?|のほかに?`;
+  (?<=[^${HIRAGANA}\s]) ?と(?![うきしもこ]|な[っりる]|い[うっ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|(?<=${SUPPLY_NOUNS})と(?=${SUPPLY_NOUNS})|(?<=[^${HIRAGANA}\s])や(?=\S{2})|及び|および|に加えて?|のほかに?`;
 const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
-  /^(?:(?:and|or|also|just|only|either) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
+  /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
 const TRAILING_WORDS = /(?:など|等|です|の[2-9]点|\betc)?[\s.!。:]*$/;
 const NEGATED_ITEM = compilePattern(
   'i',

@@ -15,8 +15,8 @@ const JAPANESE_LABEL = Object.values(ja.LABELS).join('|');
 const SUPPLIES_LABEL = `${NOT_A_VERB}${ja.LABELS.supplies}|\\b${en.LABELS.supplies}`;
 
 const MARKER = pattern`
-  ^(?:[${BULLETS}※#]+|[-–](?!\d)|[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF\uE000-\uF8FF]|o(?= )
-  |\(\d{1,2}\)|\d{1,2}\)|\d{1,2}[.、](?!\d)|\d{1,2}\.(?=\d{1,2}月)|[一二三四五六七八九]、
+  ^(?:[${BULLETS}※#]+|[-–](?!\d)|[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF]|o(?= )
+  |\(\d{1,2}\)|\d{1,2}\)|\d{1,2}[.、,](?!\d)|\d{1,2}\.(?=\d{1,2}月)|[一二三四五六七八九]、
   |\d{1,2}\s?(?=(?:${JAPANESE_LABEL})(?:[\s:(]|$)))\s*`;
 
 const LEADING_LABEL = pattern`

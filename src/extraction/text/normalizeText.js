@@ -18,6 +18,8 @@ const CHARACTER_RULES = [
   [/[‘’]/g, "'"],
   [/[“”]/g, '"'],
   [/⁄/g, '/'],
+  // Symbol fonts put their bullets in the private use area, which also holds this module's placeholders.
+  [/[\uE000-\uF8FF]/g, '•'],
   [/ ?[|│] ?/g, '\t'],
   [/ {2,}/g, ' '],
 ];
@@ -94,7 +96,7 @@ const ENGLISH_RULES = [
 // Each step's `hint` is a cheap test that lets most lines skip its rules.
 const UNICODE_STEPS = [{ hint: /[①-⒇❶-➉㊊-㊐]/, rules: MARKER_RULES }];
 const COMMON_STEPS = [
-  { hint: /[\u00AD\u200B-\u2060\uFEFF\uFE0F〜∼−|│*]| {2}/, rules: CHARACTER_RULES },
+  { hint: /[\u00AD\u200B-\u2060\uFEFF\uFE0F\uE000-\uF8FF〜∼−|│*]| {2}/, rules: CHARACTER_RULES },
 ];
 const JAPANESE_STEPS = [
   { hint: /[^ -~] /, rules: SPACE_RULES },

@@ -12,8 +12,8 @@ const MIN_TERMINATED_WORD_COUNT = 7;
 const LOWERCASE_WORDS = /(?: [a-z]+\b.*?){3}/;
 
 export const SENTENCE_BOUNDARY = compilePattern('g')`
-  。|(?<=[すねよういんたか])[!?]+(?![」』)])|(?!^)※
-  |(?=[.!?])(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]+"?\s+(?=["A-Z])`;
+  。|(?<=[すねよういんたか])[!?]{1,5}(?![」』)])|(?!^)※
+  |(?=[.!?])(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]{1,5}"?\s+(?=\*?["A-Z])`;
 
 export function countWords(text) {
   let wordCount = 1;

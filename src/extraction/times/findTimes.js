@@ -13,7 +13,8 @@ const NOON_HOUR = 12;
 // School events do not start before 7:00, so a smaller hour without am or pm is in the afternoon.
 const EARLIEST_MORNING_HOUR = 7;
 const EARLIEST_MEETING_HOUR = 6;
-const EVENING_WORD = /night|evening|disco|quiz|dinner|concert/i;
+const EVENING_WORD =
+  /night|evening|disco|quiz|dinner|concert|\bP[T&][AOC]\b|(?:board|council) meeting/i;
 
 function parseMatch(match) {
   const [, prefix, hour, minute, half, separator, clockMinute] = match;
@@ -33,7 +34,12 @@ function parseMatch(match) {
 
 function formatTime({ hour, minute, isAfternoon, hasColon }, rangeEnd, text) {
   const endsInAfternoon = rangeEnd?.isAfternoon && hour <= rangeEnd.hour % NOON_HOUR;
-  const isEvening = hour <= EARLIEST_MORNING_HOUR + 1 && !rangeEnd && EVENING_WORD.test(text);
+  const isEvening =
+    hour <= EARLIEST_MORNING_HOUR + 1 &&
+    EVENING_WORD.test(text) &&
+    rangeEnd?.isAfternoon !== false &&
+    !containsJapanese(text) &&
+    !/breakfast|morning|coffee/i.test(text);
   // Japanese pages write 6:50 on the 24-hour clock.
   const isEarlyMorning =
     hour >= EARLIEST_MEETING_HOUR &&

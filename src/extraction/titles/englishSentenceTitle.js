@@ -17,11 +17,12 @@ const PHRASE = compilePattern(
 const PROPER_NAME =
   /(?<![\w'-])(?:[A-Z][\w'-]*|\d+(?:st|nd|rd|th))(?: (?:(?:of|and|&|the|to|for|with|a|in the|of the) )?(?:[A-Z][\w'-]*|\d\w*))+/g;
 const DESTINATION =
-  /^ to (?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?:local )?[a-z]+(?: (?:museum|park|centre|center|station|farm))?)/;
+  /^ to (?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?<=the )(?:local )?[a-z]+(?: (?:museum|park|centre|center|station|farm))?)/;
 const PURPOSE = compilePattern(
   'i',
 )`^ (?:for|about|on) (?:the )?${CONTENT_WORD}(?: ${CONTENT_WORD})*`;
-const QUOTED_NAME = compilePattern()`(?<=^|\s|\ba)['"]( ?[A-Z][^"]{2,40}?)['"](?!\w)( ${en.EVENT_NOUNS}s?\b)?`;
+const QUOTED_NAME = /(?<=^|\s)['"]( ?[A-Z][^"]{2,40}?)['"](?!\w)/;
+const QUOTED_EVENT_NAME = pattern`${QUOTED_NAME.source}(?:( ${en.EVENT_NOUNS}s?\b)|(?<=\b${en.EVENT_NOUNS}.))`;
 const VISIT =
   /\b(?:visit(?:ing)?|(?:go|going|travel(?:l?ing)?|walk(?:ing)?|head(?:ing)?) to) ((?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?:local )?(?:zoo|museum|library|farm|park|theat(?:re|er)|aquarium|beach|church)))/;
 const EVENT_ENDING = compileEnding`\b${en.EVENT_NOUNS}s?`;
@@ -33,6 +34,30 @@ const DEADLINE_VERB =
   /\b(?:return|submit|complete|sign|pay|send(?: in)?|hand in|order|book) (?:\w+ ){0,2}$/i;
 const NON_EVENT = pattern`^(?:${en.NON_EVENT_NOUNS}|${MONTHS}|${WEEKDAYS}|\d+|.)$|\b(?:children|students|pupils|parents|families)$|^(?:Mrs?|Ms|Miss|Dr)\b`;
 const LEADING_STOP_WORDS = pattern`^(?:(?:${FUNCTION_WORDS}|join|remember|reminder|don't|forget) )+`;
+
+// Set phrases that name an event although they hold no event noun, or more than one noun phrase.
+const EVENT_PHRASES = [
+  { phrase: QUOTED_NAME, score: 3.5, format: (match) => match[1].trim() },
+  { phrase: QUOTED_EVENT_NAME, score: 6.5, format: (match) => match[1].trim() + (match[2] ?? '') },
+  { phrase: VISIT, score: 3.2, format: (match) => `Visit to ${match[1]}` },
+  {
+    phrase: pattern`\b${en.CLOSURE_PHRASES}\b`,
+    score: 3.5,
+    format: ([text]) => text.replace(/will be |is |^we /i, ''),
+  },
+  { phrase: pattern`\b${en.TERM_PHRASES}\b`, score: 5, format: ([text]) => text },
+];
+const DEADLINE_PHRASES = [
+  { phrase: DEADLINE_PAIR, score: 4.5, format: ([text]) => text },
+  { phrase: /\b(?:deadline|last day) to (?:sign up|\w+)/i, score: 3.5, format: ([text]) => text },
+];
+
+function listFixedPhrases(text, phrases) {
+  return flatMap(phrases, ({ phrase, score, format }) => {
+    const match = phrase.exec(text);
+    return match ? { text: format(match), score } : [];
+  });
+}
 
 function scoreDeadlinePhrase(name, before, after) {
   const isSubjectOrObject =
@@ -51,13 +76,13 @@ function scoreEventPhrase(name, before, after) {
   if (PLACE.test(name) || (!isEventName && /\b(?:in|at) (?:the )?$/.test(before))) return 0;
   const isSubjectOrObject = EVENT_PREDICATE.test(after) || EVENT_VERB.test(before);
   const isBesideDate = /^,? (?:on |is |from )?\uE001/.test(after);
-  // The length only breaks ties, in favor of the fuller name.
+  // The length breaks near ties, in favor of the fuller name.
   return (
     3 * Number(isEventName) +
     Number(isProperName) +
     1.5 * Number(isSubjectOrObject) +
     0.5 * Number(isBesideDate) +
-    name.length / 1000
+    name.length / 80
   );
 }
 
@@ -66,7 +91,7 @@ function scoreEventPhrase(name, before, after) {
  * In `sentence`, U+E001 stands for each date and time.
  */
 export function listEnglishNames(sentence, isDeadline) {
-  const text = removeParentheses(sentence);
+  const text = removeParentheses(sentence).replace(/\bin order\b/i, 'so');
   const names = flatMap(
     [...findMatches(PHRASE, text), ...findMatches(PROPER_NAME, text)],
     (match) => {
@@ -89,27 +114,5 @@ export function listEnglishNames(sentence, isDeadline) {
       };
     },
   );
-  const pair = isDeadline && DEADLINE_PAIR.exec(text);
-  if (pair) names.push({ text: pair[0], score: 4.5 });
-  const action = isDeadline && /\b(?:deadline|last day) to (?:sign up|\w+)/i.exec(text);
-  if (action) names.push({ text: action[0], score: 3.5 });
-  const quoted = !isDeadline && QUOTED_NAME.exec(text);
-  if (quoted)
-    names.push({
-      text: quoted[1].trim() + (quoted[2] ?? ''),
-      score: quoted[2] || EVENT_ENDING.test(quoted[1]) ? 6.5 : 3.5,
-    });
-  const visit = !isDeadline && VISIT.exec(text);
-  if (visit) names.push({ text: `Visit to ${visit[1]}`, score: 4 });
-  const closure =
-    /\b(?:no school|school (?:will be |is )?(?:closed|reopens|resumes)|early (?:dismissal|release))\b/i.exec(
-      text,
-    );
-  if (closure) names.push({ text: closure[0].replace(/will be |is /, ''), score: 3.5 });
-  const termDate =
-    /\b(?:first|last|final) day of \w+(?: \d)?|\bend of (?:the )?(?:term|year)(?: \d)?(?= (?:is|will|on))/i.exec(
-      text,
-    );
-  if (termDate) names.push({ text: termDate[0], score: 5 });
-  return names;
+  return [...names, ...listFixedPhrases(text, isDeadline ? DEADLINE_PHRASES : EVENT_PHRASES)];
 }

@@ -110,7 +110,7 @@ function scoreEventPhrase(name, { text, following }) {
 
 function scoreDeadlinePhrase(name, { text, following }) {
   if (SUBJECT.test(name)) return 1;
-  if (/^[はを]、?\uE001まで/.test(following) && !DEADLINE_ENDING.test(name)) return 2.5;
+  if (/^[はを]、?\uE001まで(?!に持)/.test(following) && !DEADLINE_ENDING.test(name)) return 2.5;
   if (APPLICANT.test(text + following) && !/^(?:ご?希望|参加|出席)/.test(name)) return 2.5;
   if (
     /^[でに]/.test(following) &&

@@ -4,6 +4,7 @@ import { compilePattern, containsJapanese, findMatches } from '../text/patterns'
 import { countWords, isSentence } from '../text/sentences';
 import { findTimes } from '../times/findTimes';
 import { AUDIENCE, EMPTY_VALUE, EVENT_NAME, PLACE } from '../vocabulary';
+import { WEEKDAYS } from '../vocabulary/en/grammar';
 import * as ja from '../vocabulary/ja/grammar';
 import { cleanTitle } from './cleanTitle';
 
@@ -15,12 +16,14 @@ const TIME_CUE = `(?:${ja.MEETING_WORDS}|${ja.RECEPTION_WORDS}|${ja.END_WORDS}|�
 const WORDS_BEFORE_TIME = pattern`(?:,? ?\b(?:(?:starts?|starting|begins?|meet|from|at|by|between) )+|(?<=^|[\s(、])${TIME_CUE}[ :]?)$`;
 const WORDS_AFTER_TIME = pattern`^(?:頃|ごろ|から|より|まで|[~ ])*(?:\S{0,6}${TIME_CUE}(?=$|[\s)、]))?`;
 const FILLER = pattern`
-  ^(?:まで.*|から|より|[にはを] .*|解散|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|第?\d[回日]目?|午[前後]の部|(?:day|session) \d|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
-const TRAILING_WORDS = /(?: (?:on|by|from|at|is|are)| (?:in|at) the [a-z ]+|まで|は)$/;
+  ^(?:まで.*|から|より|[にはを] .*|解散|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|第?\d[回日]目?|午[前後]の部|(?:day|session) \d|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[^A-Za-z一-鿿ぁ-ヺ]*|.|all day|${WEEKDAYS}|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
+const TRAILING_WORDS =
+  /(?: (?:on|by|from|at|is|are)| (?:in|at) the [a-z ]+|まで|は|(?:の開催)?について|の(?:お知らせ|ご案内))$/;
+const CATEGORY = /^(?:学校|園|学年)?(?:予定|行事)$/;
 const SCHOOL_NAME = /^\w+(?: \w+)? (?:elementary|primary|academy)(?: school)?$/i;
 const DESCRIPTION_START =
-  / (?:(?:to be|with|for|in|at|will|from|where|which|please)\b|(?<=[A-Z]\w+ )(?=[A-Z][a-z]+ [a-z]+ [a-z]))/g;
-const MAX_ENGLISH_WORD_COUNT = 7;
+  /, | (?:(?:to be|with|for|in|at|will|from|where|which|please)\b|(?<=[A-Z]\w+ )(?=[A-Z][a-z]+ (?!with|for|and|in|at|on|to|from)[a-z]+ [a-z]))/g;
+const MAX_ENGLISH_WORD_COUNT = 6;
 const MAX_JAPANESE_TITLE_LENGTH = 18;
 const MAX_JOINED_TITLE_LENGTH = 24;
 
@@ -34,11 +37,13 @@ function replaceTimesWithTabs(text) {
 
 /** A long English field is a name and then its description, which starts at a verb or preposition. */
 function dropEnglishDescription(field) {
-  if (countWords(removeParentheses(field)) <= MAX_ENGLISH_WORD_COUNT) return field;
-  const cut = findMatches(DESCRIPTION_START, maskBrackets(field)).find(({ index }) =>
-    EVENT_NAME.test(field.slice(0, index)),
+  if (!field.includes(', ') && countWords(removeParentheses(field)) <= MAX_ENGLISH_WORD_COUNT)
+    return field;
+  const cut = findMatches(DESCRIPTION_START, maskBrackets(field)).find(
+    ({ index }) =>
+      EVENT_NAME.test(field.slice(0, index)) && !/^(?:an? )?\w+$/i.test(field.slice(0, index)),
   );
-  return field.slice(0, cut?.index);
+  return field.slice(0, cut?.index).replace(/^an? /, '');
 }
 
 /** Drops the place, the supplies and other notes that follow a Japanese title after a space. */
@@ -66,6 +71,7 @@ function isTitleField(field) {
   return (
     !FILLER.test(field) &&
     !SCHOOL_NAME.test(field) &&
+    !CATEGORY.test(field) &&
     !isSentence(field) &&
     !(EMPTY_VALUE.test(field) && !/^no /i.test(field))
   );
@@ -74,7 +80,11 @@ function isTitleField(field) {
 /** Returns the title among the fields of a schedule row, or null. U+E001 stands for a date. */
 export function readRowTitle(rowText) {
   // A date that ends a cell belongs to that cell's words: "Open all day | Bookings close 25 June".
-  const text = rowText.replace(/^.*\t(?=[^\t]*[a-z]{3}[^\t]* \uE001$)/, '');
+  const text = rowText
+    .replace(/^(\uE001?\s?)\(([^()]+)\)$/, (match, date, note) =>
+      EVENT_NAME.test(note) ? date + note : match,
+    )
+    .replace(/^.*\t(?=[^\t]*[a-z]{3}[^\t]* \uE001$)/, '');
   const fields = splitOutsideBrackets(replaceTimesWithTabs(text), FIELD_SEPARATOR)
     .map((field) => cleanTitle(dropTrailingNotes(field)).replace(TRAILING_WORDS, ''))
     .filter(isTitleField);

@@ -28,6 +28,6 @@ export function readSentenceTitle(sentence, isDeadline = false) {
     isLesson: Boolean(best.isLesson),
     isBare: BARE_NAME.test(best.text),
     isGeneric: GENERIC_NAME.test(best.text),
-    isCertain: best.score >= MIN_CERTAIN_SCORE,
+    isCertain: best.score >= MIN_CERTAIN_SCORE - (isDeadline ? 0.5 : 0),
   };
 }

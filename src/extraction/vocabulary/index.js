@@ -28,7 +28,7 @@ export const RAIN_WORD = compileWords(jaGrammar.RAIN_WORDS, enGrammar.RAIN_WORDS
 export const RECEPTION_WORD = compileWords(jaGrammar.RECEPTION_WORDS, enGrammar.RECEPTION_WORDS);
 export const START_WORD = compileWords(jaGrammar.START_WORDS, enGrammar.START_WORDS);
 
-export const EVENT_NAME = pattern`(?:[」』\s(・、]|$)(?<=${jaEvents.EVENT_NOUNS}[」』\s(・、]?)|\b(?=[a-z])${enEvents.EVENT_NOUNS}s?\b`;
+export const EVENT_NAME = pattern`(?:[」』\s(・、【]|\d(?=\d?[:時年]|$)|$)(?<=${jaEvents.EVENT_NOUNS}[」』\s(・、【\d]?)|\b(?=[a-z])${enEvents.EVENT_NOUNS}s?\b`;
 export const DEADLINE_NAME = compileEnding`(?:${jaEvents.DEADLINE_NOUNS}|\b${enEvents.DEADLINE_NOUNS}s?)`;
 export const LESSON = pattern`^${jaEvents.SUBJECTS}$`;
 export const OVERNIGHT_EVENT =

@@ -10,14 +10,15 @@ const MONTH_DAY_AND_WEEKDAY = compilePattern(
   'i',
 )`^(\d{1,2})月?\s(\d{1,2})\s+\(?(${ANY_WEEKDAY})${WEEKDAY_END}`;
 const WEEKDAY_AND_DAY = compilePattern('i')`^(${ANY_WEEKDAY})\s(\d{1,2})(?=\s|$)`;
-const LEADING_DAY = /^(\d{1,2})(?: ?[-–~&・,] ?\d{1,2})?(?=\s|:\s|$)/;
+const LEADING_DAY =
+  /^(\d{1,2})(?: ?[-–~&・,] ?\d{1,2})?(?=\s|:\s|$|(?![年月日時分歳才人名回組階円個本枚番位点件週限期つかヶ]|学[期年]|校時)[ぁ-ヺ一-鿿「(])/;
 
 /**
  * Parses the day numbers of a schedule row: "3 木 歯科検診" or "17 Book swap". A number without a
  * weekday is weak, and counts only in an ascending run of rows.
  */
 export function parseBareDays(text) {
-  if (!/^(?:\d{1,2}(?:[\s:(~&・,–-]|月? |$)|\S+ \d)/.test(text)) return [];
+  if (!/^(?:\d{1,2}(?:[^\d/.月日]|月 |$)|\S+ \d)/.test(text)) return [];
   const withMonth = MONTH_DAY_AND_WEEKDAY.exec(text);
   if (withMonth) {
     const [month, day] = [Number(withMonth[1]), Number(withMonth[2])];

@@ -12,6 +12,7 @@ export const EVENT_NOUNS = anyOf`
   run|race|match|game|tournament|competition|contest|challenge|olympics|athletics|country|swimming|(?<=(?:swim|track|country) )meet|\w+-?a-?thon|event|lab
   holiday|break|vacation|recess|half[- ]term|closure|dismissal|release|INSET
   (?:forest|summer|outdoor|bike) school|fieldwork|fixture|spectacular|spree|chapel|liturgy|communion|seminar|webinar|forum|campout|cook-?out|jamboree|clean-?up
+  final|relay|dash|luau|fiesta|tea party|sing(?:-?along)?|launch|farewell|promotion|taster|blitz|rally
 `;
 
 /** The last word of something that is handed in or paid by a deadline, in the singular. */
@@ -29,7 +30,14 @@ export const EVENT_VERBS = anyOf`
 
 /** Follows the name of an event at the start of a sentence. */
 export const EVENT_PREDICATES = anyOf`
-  is|are|will|has|have|takes? place|starts?|begins?|opens?|runs?|returns?|falls?|kicks? off|resumes?|ends?|closes?|must|should|needs?
+  is|are|will|has|have|takes? place|starts?|begins?|opens?|runs?|returns?|falls?|kicks? off|(?:go|goes|comes?) (?:home|out)|resumes?|ends?|closes?|must|should|needs?
+`;
+
+export const CLOSURE_PHRASES = anyOf`
+  no school|no classes|school (?:will be |is )?(?:closed|reopens|resumes)|early (?:dismissal|release|out)|we break up|we will be closed
+`;
+export const TERM_PHRASES = anyOf`
+  (?:first|last|final) day of \w+(?: \d)?|(?:half|1/2|minimum) day(?: of school)?|end of (?:the )?(?:term|year)(?: \d)?(?= (?:is|will|on))
 `;
 
 /** Noun phrases that never name an event. */

@@ -43,12 +43,12 @@ export const WEEK_HEADINGS = anyOf`\bweek (?:of|beginning|commencing|ahead|at a 
 
 /** Lines of a letterhead or a closing. */
 export const BOILERPLATE = anyOf`
-  ^(?:good (?:morning|afternoon|evening)|kia ora|dear|hello|hi|yours|sincerely|(?:kind|warm|best) (?:regards|wishes)|regards|with (?:best|thanks)|many thanks|signed|signature|mrs?|ms|miss|dr)\b
+  ^(?:(?:presented|hosted|sponsored|organi[sz]ed) by|good (?:morning|afternoon|evening)|kia ora|dear|hello|hi|yours|sincerely|(?:kind|warm|best) (?:regards|wishes)|regards|with (?:best|thanks)|many thanks|signed|signature|mrs?|ms|miss|dr)\b
   (?:primary|elementary|junior|infant|middle|high|public|community|grammar|nursery) school$|\b(?:academy|elementary|primary|preschool|college)$
   \b(?:head ?teacher|principal|tel|ph|telephone|phone|fax|our ref)\b|@\w|www\.|^page \d|\b(?:road|street|lane|avenue)$
 `;
 export const MASTHEAD_WORDS = anyOf`
-  \b(?:newsletter|bulletin|news|issue|issued|edition|volume|vol|posted|published|updated|sent|printed|revised|rev|week (?:of|ending|\d+))\b
+  \b(?:newsletter|bulletin|news|issue|issued|edition|volume|vol|posted|published|updated|sent|printed|revised|rev|week (?:of|ending|\d+)|^term \d(?= ?[-–,|]| *$))\b
 `;
 
 export const NOTICE_SUFFIXES = anyOf` (?:information|info|reminder|notice|update|letter|details|news|is coming|is here|is back)`;

@@ -18,13 +18,13 @@ export const BRING_VERBS = anyOf`
   send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))? with|send(?: in| along)?
   (?:will|'ll|all|also|children|students|pupils|child|they|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
   (?:sure|ensure)(?: that)? (?:your \w+|they|children|students) (?:has|have|brings?)|should have|please provide|provide (?:your \w+|them) with
-  (?:don't|do not) forget|remember
+  (?:suggest|recommend|consider|be) (?:bringing|packing|sending)|(?:don't|do not) forget|remember
   (?<=\b(?:arrive|be at|be in|come|report)\b.{1,50})with(?= (?:an?|their|your) )
 `;
 
 /** Ends the list of things to bring in a sentence. */
 export const LIST_TERMINATORS = anyOf`
-  (?:to|into) (?:school|class|the|wear|keep|use|be|help|take|carry|put|change|sit|eat|drink|spend|buy|donate|read|enjoy)|on|by|for|from|so|as|because|since|if|when|which|that|but|in case|before|no later
+  to (?!share)\w+|into|(?:that|all|the) day|on|by|for|from|so|as|because|since|if|when|which|that|but|in case|before|no later
   with (?:them|you|their name|your child)|each (?:day|week|morning)|every|this|next|tomorrow|today|please|too|in (?:the|(?:an?|their|your) (?:\w+ ){0,2}(?:bag|backpack|envelope|container|folder))|at|and (?:wear|be|come|arrive|meet|join|enjoy|remember|make|we|you|they|will|should|do|don't|leave|label|dress)
 `;
 
