@@ -8,7 +8,10 @@ import { markDateCells } from './dateCells';
 import { joinStackedCells } from './stackedCells';
 import { createHeaderRow, createTableRows } from './tableRow';
 
-const CELL_SEPARATORS = [/\t|[|｜│]/, /[ \u00A0]{2,}|\u3000+/, /\s+/];
+// Only a delimiter keeps empty cells. A delimiter inside quotes is text.
+const DELIMITERS = [/\t|[|｜│]/, /;(?=(?:[^"]*"[^"]*")*[^"]*$)/, /,(?=(?:[^"]*"[^"]*")*[^"]*$)/];
+const SPACE_SEPARATORS = [/[ \u00A0]{2,}|\u3000+/, /\s+/];
+const MAX_TABLE_LINE_LENGTH = 400;
 const RULE_LINE = /^[\s|:=_─━-]*$/;
 const MIN_DAY_COLUMN_COUNT = 3;
 
@@ -17,9 +20,11 @@ function createLine(printedText) {
 }
 
 function splitCells(rawText, separator) {
-  const text =
-    separator === CELL_SEPARATORS[0] ? rawText.replace(/^\s*\||\|\s*$/g, '') : rawText.trim();
-  return text.split(separator);
+  if (!DELIMITERS.includes(separator)) return rawText.trim().split(separator);
+  return rawText
+    .replace(/^\s*\||\|\s*$/g, '')
+    .split(separator)
+    .map((text) => text.replace(/^\s*"(.*)"\s*$/, '$1'));
 }
 
 function createCells(texts) {
@@ -28,12 +33,16 @@ function createCells(texts) {
 
 function readHeader(rawText) {
   if (rawText.length > 120 || /[。:：]/.test(rawText)) return null;
-  for (const separator of CELL_SEPARATORS) {
+  for (const separator of [...DELIMITERS, ...SPACE_SEPARATORS]) {
     const texts = splitCells(rawText, separator);
     if (texts.length < 2 || texts.length > 12) continue;
     const cells = createCells(texts);
     const dayCells = cells.filter(({ dateCell }) => dateCell?.isAlone && !dateCell.isBare);
-    if (dayCells.length >= MIN_DAY_COLUMN_COUNT && dayCells.length >= cells.length - 1)
+    if (
+      dayCells.length >= MIN_DAY_COLUMN_COUNT &&
+      dayCells.length >= cells.length - 1 &&
+      !rawText.includes(',')
+    )
       return { separator, dayCells };
     const roles = cells.map(({ text }) => getHeaderRole(text));
     const hasValue =
@@ -60,12 +69,13 @@ function toCell(role, line) {
 
 /** Returns one row for each date of a table line, or null if its cells do not fit the header. */
 function readTableLine(rawText, { roles, separator, cells: headerCells }) {
-  // Only tabs and bars keep empty cells. With spaces, only cells at the end may be missing.
-  const texts = [separator, ...CELL_SEPARATORS]
+  if (rawText.length > MAX_TABLE_LINE_LENGTH) return null;
+  // Between spaces an empty cell leaves no trace, so only a complete row can be aligned.
+  const texts = [separator, ...SPACE_SEPARATORS]
     .map((candidate) => splitCells(rawText, candidate))
     .find(
       ({ length }, index) =>
-        length === roles.length || (index === 0 && separator === CELL_SEPARATORS[0] && length > 1),
+        length === roles.length || (index === 0 && DELIMITERS.includes(separator) && length > 1),
     );
   if (!texts) return null;
   const lines = createCells(texts);
@@ -96,10 +106,10 @@ function readTimetable(rawTexts, { dayCells, separator }) {
   let lineCount = 0;
   for (const rawText of rawTexts) {
     const lines = splitCells(rawText, separator).map(createLine);
-    if (lines.length < 2 || (separator !== CELL_SEPARATORS[0] && /。|\. /.test(rawText))) break;
+    if (lines.length < 2 || (!DELIMITERS.includes(separator) && /。|\. /.test(rawText))) break;
     lineCount += 1;
     const role = getHeaderRole(lines[0].text);
-    const isComplete = separator === CELL_SEPARATORS[0] || lines.length === dayCells.length + 1;
+    const isComplete = DELIMITERS.includes(separator) || lines.length === dayCells.length + 1;
     if (isComplete && role !== 'date')
       cellsByDay.forEach((cells, index) => cells.push(toCell(role, lines[index + 1])));
   }

@@ -11,7 +11,7 @@ const MARKER_RULES = [
 ];
 
 const CHARACTER_RULES = [
-  [/[\u200B-\u200D\u2060\uFEFF\uFE0F\u00AD]|\*\*/g, ''],
+  [/[\u200B-\u200F\u2060\uFEFF\uFE0F\u00AD]|\*\*/g, ''],
   [/[〜∼⁓]/g, '~'],
   [/[‐‑−]/g, '-'],
   [/[‒—―]/g, '–'],

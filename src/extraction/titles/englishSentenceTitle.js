@@ -10,7 +10,7 @@ const pattern = compilePattern('i');
 
 const STOP_WORD = `(?:${FUNCTION_WORDS}|${en.EVENT_VERBS}|${en.EVENT_PREDICATES}|\\w+'ll|\\w+'re|don't|forget|remember|reminder|note|return|submit|complete|sign|pay|send|bring|join|come|due|held|next|annual|upcoming|attached|signed|completed|enclosed|short|brief|exciting|wonderful|remaining|outstanding)`;
 // A run of content words, which may continue through "of", "and" or "to" into a proper name.
-const CONTENT_WORD = String.raw`(?!${STOP_WORD}(?![\w'-]))[\w£$][\w'/&-]*`;
+const CONTENT_WORD = String.raw`(?!${STOP_WORD}(?![\w'-]))[\wÀ-ɏ£$][\wÀ-ɏ'/&-]*`;
 const PHRASE = compilePattern(
   'gi',
 )`(?<![\w'-])(?:(?:end|start) of (?:the )?|back to )?${CONTENT_WORD}(?: (?:& )?${CONTENT_WORD})*`;
