@@ -1,8 +1,9 @@
-import { BOILERPLATE, DEADLINE_WORD, EVENT_NAME, MASTHEAD_WORD } from '../vocabulary';
+import { AUDIENCE, BOILERPLATE, DEADLINE_WORD, EVENT_NAME, MASTHEAD_WORD } from '../vocabulary';
 import { inferDateOrder } from './dateOrder';
 import { resolveFullDate } from './resolveDate';
 
 const HEADER_STATEMENT_COUNT = 10;
+const BYLINE_STATEMENT_COUNT = 3;
 const FOOTER_STATEMENT_COUNT = 4;
 // A newsletter may be handed out a few days before the date that it bears.
 const MAX_ISSUE_LEAD_DAY_COUNT = 4;
@@ -31,6 +32,11 @@ function getMaxIssueLead(statement, statementCount) {
   if (hasYear && isInHeader && (isLetterhead || (start > 0 && !namesEvent)))
     return MAX_ISSUE_LEAD_DAY_COUNT;
   if (hasYear && isInHeader) return namesEvent ? null : 0;
+  if (
+    index < BYLINE_STATEMENT_COUNT &&
+    AUDIENCE.test(otherText.replace(/\d+:\d+|第|学(?=年)|\s/g, ''))
+  )
+    return 0;
   const isInFooter = index >= statementCount - FOOTER_STATEMENT_COUNT;
   return isLetterhead && (hasYear || isInHeader || isInFooter) ? 0 : null;
 }

@@ -77,7 +77,9 @@ function addNeighborDays(token, text) {
     if (!neighbor) break;
     tokens.unshift(neighbor);
   }
-  while (!token.isDayFirst && token.month !== null && tokens.length < MAX_DAY) {
+  const mayContinue =
+    !token.isDayFirst && (token.month !== null || /[a-z]/.test(text[token.end - 1]));
+  while (mayContinue && tokens.length < MAX_DAY) {
     const { end, day } = tokens.at(-1);
     const neighbor = matchNeighborDay(FOLLOWING_DAY, text, end, end + 2 * NEIGHBOR_LENGTH);
     if (!neighbor || neighbor.day <= day) break;

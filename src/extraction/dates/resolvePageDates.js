@@ -21,12 +21,26 @@ function resolveToken(tokens, index, previous, context) {
   return result;
 }
 
+/** In "6日・20日(火)" only the last day has the weekday that confirms the month. */
+function resolveFirstDay(tokens, index, resolveLoneDay) {
+  const [token, last] = [tokens[index], tokens.at(-1)];
+  const lastResult =
+    token.weekday === null &&
+    last.weekday !== null &&
+    last.month === null &&
+    last.day !== null &&
+    resolveLoneDay(last);
+  return lastResult && !lastResult.warning
+    ? resolveListedDay(token, lastResult.date, -1)
+    : resolveLoneDay(token);
+}
+
 function resolveGroup({ tokens }, context, resolveLoneDay) {
   const results = [];
   let previous;
   tokens.forEach((token, index) => {
     const result = resolveToken(tokens, index, previous, context);
-    previous = result === undefined ? resolveLoneDay(token) : result;
+    previous = result === undefined ? resolveFirstDay(tokens, index, resolveLoneDay) : result;
     if (previous && !token.isRangeEnd) results.push(previous);
   });
   return results;

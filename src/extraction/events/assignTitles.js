@@ -116,6 +116,10 @@ function chooseTitle(mention) {
   }
   if (isSentence) return chooseSentenceTitle(mention);
   if (label) return findContextTitle(mention);
+  // A table without a column of titles lists the dates of the event in its heading.
+  const { section, paragraph } = mention.statement;
+  if (isTableRow && !paragraph.lines[0].hasTitleCell && section.isEventName)
+    return findContextTitle(mention);
   const isEmptyRow = isTableRow || dateGroups.length > 1;
   if (isEmptyRow) return null;
   // In a schedule of days, a day with nothing beside or below it is empty.

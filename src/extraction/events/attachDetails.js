@@ -61,7 +61,9 @@ export function attachDetails(mentions, statements) {
     const owner = ownersByLabel.get(statement.label) ?? findOwner(statement, titledEvents);
     if (!owner || (supplies.length === 0 && isStrayTime(time, statement, owner))) continue;
     if (statement.label) ownersByLabel.set(statement.label, owner);
-    for (const mention of listSessions(owner)) {
+    for (const mention of owner.statement.paragraph === statement.paragraph
+      ? [owner]
+      : listSessions(owner)) {
       mention.supplies.push(...supplies);
       if (
         time &&

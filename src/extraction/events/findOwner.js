@@ -108,10 +108,12 @@ export function findOwner(statement, titledEvents) {
   if (subject) return subject;
   const preceding = findPrecedingMention(statement);
   if (preceding?.statement.paragraph === paragraph) return preceding;
+  const following = findFollowingMention(statement);
   const owner =
     ((isSentence || marker === '※') && findEventInText(text, titledEvents)) ||
+    (following?.statement.paragraph === paragraph && following) ||
     preceding ||
-    findFollowingMention(statement) ||
+    following ||
     (section.title && findEventByName(section.title, titledEvents)) ||
     (isSentence && findEventBySubject(text, titledEvents));
   if (owner) return owner;

@@ -68,9 +68,9 @@ function isNotificationTime(text, { isSentence }) {
   );
 }
 
-function isEmptyTableRow({ isTableRow, text, dateGroups: [group], label, next }) {
+function isEmptyTableRow({ paragraph, text, dateGroups: [group], label, next }) {
   return (
-    isTableRow &&
+    paragraph.lines[0].hasTitleCell &&
     !label &&
     group.end - group.start === text.length &&
     next?.startsParagraph !== false

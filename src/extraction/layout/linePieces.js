@@ -1,3 +1,4 @@
+import { isKnownSupply } from '../supplies/splitSupplyList';
 import { flatMap } from '../flatMap';
 import { parseLabel, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
@@ -8,6 +9,7 @@ import {
   getCenterY,
   getHeight,
   groupIntoRows,
+  isOnSameRow,
   overlapsHorizontally,
   uniteFrames,
 } from './geometry';
@@ -21,11 +23,13 @@ const MAX_WORD_LENGTH = 12;
 const TIME_ONLY =
   /^\d{1,2}[:.時](?:\d\d分?)?(?: ?[ap]m)?(?: ?[~–-] ?(?:\d{1,2}[:.]\d\d(?: ?[ap]m)?)?)?$/i;
 const MAX_JOINED_LENGTH = 200;
+const MAX_LABEL_LENGTH = 30;
 const NEARBY_LINE_COUNT = 12;
 
 function isBareLabel({ text }) {
   return (
-    text.length < 30 && (text.endsWith(':') || parseLabel(splitMarker(text).body)?.value === '')
+    text.length < MAX_LABEL_LENGTH &&
+    (/:$|^\w+ due$/.test(text) || parseLabel(splitMarker(text).body)?.value === '')
   );
 }
 
@@ -82,6 +86,39 @@ function joinRowPieces(row) {
   return joined;
 }
 
+/** Finds the known labels, and the other short lines that are stacked between two of them. */
+function findLabels(lines) {
+  const knownLabels = lines.filter(isBareLabel);
+  const labels = new Set(knownLabels);
+  knownLabels.forEach((label, index) => {
+    const height = getHeight(label);
+    const isAligned = (line) =>
+      Math.abs(line.left - label.left) < height / 2 && line.top > label.top;
+    const nextLabel = knownLabels.slice(index + 1, index + NEARBY_LINE_COUNT).find(isAligned);
+    if (!nextLabel || nextLabel.top - label.top > MAX_LABEL_GAP * height) return;
+    const between = lines
+      .slice(lines.indexOf(label) + 1, lines.indexOf(nextLabel))
+      .filter(isAligned);
+    const hasValue = (line) =>
+      lines
+        .slice(lines.indexOf(line) + 1, lines.indexOf(line) + 2)
+        .some((other) => isOnSameRow(line, other));
+    if (
+      between.every(
+        (line) =>
+          line.text.length < MAX_LABEL_LENGTH &&
+          !line.dateCell &&
+          !/^[^\dA-Za-z一-鿿ぁ-ヺ]/.test(line.text) &&
+          !isKnownSupply(line.text) &&
+          hasValue(line),
+      )
+    ) {
+      between.forEach((line) => labels.add(line));
+    }
+  });
+  return labels;
+}
+
 /** Returns the first line of the value to the right of `label`, which may be centered beside it. */
 function findValueLine(label, nearbyLines, labels) {
   const height = getHeight(label);
@@ -125,7 +162,7 @@ function findValueLine(label, nearbyLines, labels) {
 /** Joins the pieces of one printed line, such as a label and its value, that OCR returned apart. */
 export function joinLinePieces(pieces) {
   const lines = flatMap(groupIntoRows(pieces), joinRowPieces);
-  const labels = new Set(lines.filter(isBareLabel));
+  const labels = findLabels(lines);
   const replacements = new Map();
   lines.forEach((label, index) => {
     if (!labels.has(label)) return;

@@ -1,9 +1,11 @@
 import { flatMap } from '../flatMap';
 import { parseLabel, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
+import { BOILERPLATE, MASTHEAD_WORD } from '../vocabulary';
 import { getBoundingBox, getWidth, groupIntoRows } from './geometry';
 
 const GUTTER_OFFSET_RATIO = 0.4;
+const TITLE_SIZE_RATIO = 1.4;
 const MIN_HEADING_GAP_RATIO = 0.3;
 // These two keep the cost linear on input that is not a real page.
 const MAX_GUTTER_COUNT = 40;
@@ -31,7 +33,25 @@ function sumWidths(boxes) {
   return boxes.reduce((total, box) => total + getWidth(box) * (box.rows?.length ?? 1), 0);
 }
 
-function createRegion(boxes, start, end, x) {
+/** A page's title or issue date at the top right is not the start of the right column. */
+function isPageHeader({ text, sizeRatio, rows }) {
+  return (
+    !rows &&
+    (sizeRatio > TITLE_SIZE_RATIO ||
+      (!isSentence(text) &&
+        (MASTHEAD_WORD.test(text) || BOILERPLATE.test(text) || /\d[年月/.]\d/.test(text))))
+  );
+}
+
+function createRegion(boxes, firstIndex, end, x) {
+  let start = firstIndex;
+  while (
+    start < end - 1 &&
+    boxes[start].left >= x &&
+    boxes[start].bottom <= boxes[start + 1].top &&
+    isPageHeader(boxes[start])
+  )
+    start += 1;
   const left = boxes.slice(start, end).filter((box) => box.left < x);
   const right = boxes.slice(start, end).filter((box) => box.left >= x);
   if (left.length === 0 || right.length === 0) return null;

@@ -4,7 +4,7 @@ import { parseWeekdayCell } from '../dates/names';
 import { getHeaderRole, parseLabel, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 import { findTimes } from '../times/findTimes';
-import { AUDIENCE, LESSON, PLACE } from '../vocabulary';
+import { AUDIENCE, EVENT_NAME, LESSON, PLACE } from '../vocabulary';
 import { findNearest, getCenterX, getCenterY } from './geometry';
 
 const MAX_TITLE_DISTANCE_RATIO = 14;
@@ -100,7 +100,10 @@ function inferRole(column, table, { isRightSide, isBeforeKnownHeader }) {
   const isNear = getDistance(column, edgeColumn) < MAX_TITLE_DISTANCE_RATIO * lineHeight;
   if (!isNear || !isAlignedWithRows(column, dateColumn, lineHeight)) return null;
   if (!isRightSide && isMostly(column.items, ({ text }) => parseLabel(text))) return null;
-  if (contentRole) return contentRole === 'time' && column.header ? 'other' : contentRole;
+  if (contentRole)
+    return contentRole === 'time' && column.header && !EVENT_NAME.test(column.header.text)
+      ? 'other'
+      : contentRole;
   if (!hasTitle) return canHoldTitles(column, table, isRightSide) ? 'title' : null;
   const isSupplyColumn = isMostly(
     column.items,

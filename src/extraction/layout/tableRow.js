@@ -76,6 +76,7 @@ function createRow(cells) {
       .join(' '),
     frame: uniteFrames(flatMap(sourceCells, ({ lines }) => lines)),
     isTableRow: true,
+    hasTitleCell: cells.some(({ role }) => role === 'title'),
   };
 }
 

@@ -85,7 +85,7 @@ export function markLabelValues(statements) {
     if (list?.isEmpty && statement.isSentence && !statement.label && previous.label) return;
     const announcesList =
       statement.isSentence &&
-      /(?:次|以下|下記)の(?:もの|物|書類|品)|the following|(?:bring|need|pack|send in):$/i.test(
+      /(?:次|以下|下記)の(?:もの|物|書類|品)|the following|\b(?:bring|need|pack|send in)\b[^:]{0,30}:$/i.test(
         statement.text,
       ) &&
       /持|用意|準備|提出|bring|need|pack|send/i.test(statement.text);

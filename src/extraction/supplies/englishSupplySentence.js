@@ -25,7 +25,7 @@ export function readEnglishSupplies(text) {
       (/\b(?:we|I|no) $/i.test(before) && !/^(?:suggest|recommend)/.test(match[0]))
     )
       return [];
-    const rest = text.slice(getMatchEnd(match));
+    const rest = text.slice(getMatchEnd(match)).replace(/^(?:the following|these)\b[^:]*: ?/i, '');
     const listText = rest.slice(0, TERMINATOR.exec(maskBrackets(rest))?.index);
     const items = splitSupplyList(listText).filter(
       (item) => isKnownSupply(item) || !NON_SUPPLY.test(item.replace(/\(.*/, '')),

@@ -14,12 +14,12 @@ const USE_VERB = '(?:を(?:使います|使用します|つかいます|使う|�
 const OBJECTLESS_REQUEST = `(?:${BRING_ADVERBS}|[、\uE001])*${BRING_VERBS}`;
 const USE_WITH_REQUEST = compilePattern()`${USE_VERB}(?:ので|ため|から)${OBJECTLESS_REQUEST}`;
 const PREPARATION = compilePattern()`(?:には?(?:記名を?し|名前を書い)|(?:のみ|は)洗濯を?し)て?、?(?=${OBJECTLESS_REQUEST})`;
-const USE = compilePattern()`(?:${USE_VERB}|を(?:配りました|配[付布]しました|持ち帰りま(?:す|した)))$`;
-const BARE_REQUEST = compilePattern()`^(?:${OBJECTLESS_REQUEST}|[^を]*持たせて)`;
+const USE = compilePattern()`(?:${USE_VERB}|を(?:配りました|配[付布]しました|持ち帰りま(?:す|した)|集めて(?:い|おり)ます))$`;
+const BARE_REQUEST = compilePattern()`^(?:${OBJECTLESS_REQUEST}|[^を]*(?:持たせて|お持ち(?!帰)|ご持参))`;
 const DEFINITION =
   /(?:持ち物|もちもの|持って[く来]る(?:もの|物)|(?:用意|準備)する(?:もの|物)|必要な(?:もの|物))は、?(.+?)(?:です|になります|となります|$)/;
 const CLAUSE_END = compilePattern('g')`
-  ${EVENT_NOUNS} |\) |ても(?![よい良か構大])、?|[^、と・ ](?=「)|ので、?|ため[にの]?、?|(?<=[」科工])で|までに|(?<![ぁ-ゖ])(?:には?|から|で|は)、|として|ますが|ですが|[\t:]|\uE001~?(?:開始|集合|出発|の朝)?の?[にはも]?[、 ]?
+  ${EVENT_NOUNS} |\) |ても(?![よい良か構大])、?|[^、と・ ](?=「)|ので、?|ため[にの]?、?|(?<=[」科工])で|までに|(?<![ぁ-ゖ])(?:には?|から|で|は)、|として|の中に|ますが|ですが|[\t:]|\uE001~?(?:開始|集合|出発|の朝)?の?[にはも]?[、 ]?
   |(?:[^ぁ-ゖ、・と の]|[にでてとへ]|さん|ども|たち|とき)は、?(?!さみ|ちまき|き[な慣替])
   |[をが][^、]{0,10}[^、][しりきみて]、|(?:さて|また|なお|当日|毎日|必ず|各自|ながら|よう|際|場合|上|うえ|方|さんに|様に)、|^(?:当日|毎日|必ず|各自で?|お子さ[んま]に)は?、?`;
 const ABSTRACT_NOUN =

@@ -7,7 +7,7 @@ import { readJapaneseSupplies } from './japaneseSupplySentence';
 import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
 
 const REQUEST_HINT =
-  /[持用準忘必使配要]|いり|も[たっち]|bring|pack|send|need|require|BYO|come|with|ha[sv]|provide|forget|remember/i;
+  /[持用準忘必使配要入集]|いり|も[たっち]|bring|pack|send|need|require|BYO|come|carry|with|ha[sv]|provide|forget|remember/i;
 const LIST_ENDING = /(?:を?ご?持参|です|[にと]なります)$/;
 const PARENTHESIZED = /\(([^()]+)\)/g;
 

@@ -20,13 +20,14 @@ const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
   /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
-const TRAILING_WORDS = /(?:など|等|です|の[2-9]点|\betc)?[\s.!。:]*$/;
+const TRAILING_WORDS =
+  /(?:など|等|です|多めに?|の[2-9]点|\betc| in an? [a-z ]{0,12}(?:bag|backpack))?[\s.!。:]*$/;
 const NEGATED_ITEM = compilePattern(
   'i',
 )`${NEGATIONS}|\bnot (?:needed|required|allowed)|\bprovided\b|^no\b`;
 const TIME_OR_HEADER = compilePattern(
   'i',
-)`^(?:[\d:.]+ ?[ap]m|${CHECKLIST_HEADERS}|items?|quantity|qty|packed|tick)$`;
+)`^(?:[\d:.]+ ?[ap]m|\d+[:時]\d*分?半?\D{0,4}|${CHECKLIST_HEADERS}|items?|quantity|qty|packed|tick)$`;
 const MAX_KNOWN_ITEM_LENGTH = 30;
 
 export function isKnownSupply(text) {

@@ -30,11 +30,20 @@ const SUBJECT = pattern`(?:^|の)${ja.SUBJECTS}(?:の(?:授業|学習|時間)|�
 const APPLICANT = /^[^、をに]+[をにへ][^、を]{0,12}(?:方|ご家庭|場合)は/;
 const VERBAL_NOUN =
   /^(見学|体験|訪問|鑑賞|観察|収穫|探検|たんけん|清掃|撮影|測定|販売|回収)(?:し|す|いた|させ)/;
-const STAGE =
-  /^[はが]、?(?:\uE001(?:から|より|で|に)、?)?(?:(始ま|はじま|開始|スタート)|終了|終わ|おしまい)/;
+const STAGES = [
+  { verb: '始ま|はじま|開始|スタート', suffix: '開始' },
+  { verb: '終了|終わ|おしまい', suffix: '終了' },
+  { verb: '停止', suffix: '停止' },
+  { verb: 'ありません|ございません|なし|提供できません', suffix: 'なし' },
+].map(({ verb, suffix }) => ({
+  suffix,
+  predicate: pattern`^[はがを]、?(?:\uE001(?:から|より|で|に)、?)?(?:${verb})`,
+}));
 const REQUEST = /ください|お願い|持たせ|持って/;
 const EVENT_PREDICATE = pattern`^${ja.EVENT_PREDICATES}`;
 const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時)?$|[てでしるたくい]$(?<!拾い|集い|つどい|払い)`;
+// Above a plain noun and below an event: 給食はありません is usually a note on another event.
+const NEGATED_SCORE = 2.5;
 const MAX_PHRASE_LENGTH = 16;
 
 function splitPhrases(text) {
@@ -61,7 +70,7 @@ function trimPhrase(text) {
   const phrase = text
     .replace(MODIFIER, '')
     .replace(LEADING_WORDS, '')
-    .replace(/(?:の(?:予定|際|日程|時間)|の?当日|[\d,一二三四五六七八九十百千]+円)$/, '');
+    .replace(/(?:の(?:予定|際|日程|時間)|の?当日|[一二三四五六七八九十百千]+円)$/, '');
   return phrase.length > MAX_PHRASE_LENGTH ? phrase.replace(/^.*[^ぁ-ゖ]の(?=.{3})/, '') : phrase;
 }
 
@@ -130,19 +139,27 @@ function scoreDeadlinePhrase(name, { text, following }) {
  * In `sentence`, U+E001 stands for each date and time.
  */
 export function listJapaneseNames(sentence, isDeadline) {
-  return flatMap(joinPhrases(splitPhrases(removeParentheses(sentence))), (phrase) => {
-    const name = trimPhrase(isDeadline ? phrase.text.replace(DEADLINE_SUFFIX, '') : phrase.text);
-    if (
-      name === '' ||
-      /^ま[すし]/.test(phrase.following) ||
-      (NON_EVENT.test(name) && !(EVENT_ENDING.test(name) && !/^[こそ]の日$/.test(name)))
-    )
-      return [];
-    const stage = !isDeadline && !EVENT_ENDING.test(name) && STAGE.exec(phrase.following);
-    return {
-      text: cleanTitle(stage ? name + (stage[1] ? '開始' : '終了') : name),
-      isLesson: SUBJECT.test(name),
-      score: (isDeadline ? scoreDeadlinePhrase : scoreEventPhrase)(name, phrase),
-    };
-  });
+  return flatMap(
+    joinPhrases(splitPhrases(removeParentheses(sentence).replace(/[\d,]+円/g, ''))),
+    (phrase) => {
+      const name = trimPhrase(isDeadline ? phrase.text.replace(DEADLINE_SUFFIX, '') : phrase.text);
+      if (
+        name === '' ||
+        /^ま[すし]/.test(phrase.following) ||
+        (NON_EVENT.test(name) && !(EVENT_ENDING.test(name) && !/^[こそ]の日$/.test(name)))
+      )
+        return [];
+      const stage = !isDeadline && STAGES.find(({ predicate }) => predicate.test(phrase.following));
+      const isNegated = stage && ['停止', 'なし'].includes(stage.suffix);
+      return {
+        text: cleanTitle(
+          isNegated || (stage && !EVENT_ENDING.test(name)) ? name + stage.suffix : name,
+        ),
+        isLesson: SUBJECT.test(name),
+        score: isNegated
+          ? NEGATED_SCORE
+          : (isDeadline ? scoreDeadlinePhrase : scoreEventPhrase)(name, phrase),
+      };
+    },
+  );
 }

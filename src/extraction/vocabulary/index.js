@@ -51,5 +51,5 @@ export const NOTICE_SUFFIX = pattern`(?:${jaLabels.NOTICE_SUFFIXES}|${enLabels.N
 export const REPLY_SLIP_MARKER = pattern`${jaLabels.REPLY_SLIP_MARKERS}|${enLabels.REPLY_SLIP_MARKERS}`;
 
 export const SUPPLY_NAME = compileEnding`
-  (?:${jaSupplies.SUPPLY_NOUNS} ?(?:\d+[^\d\s]{1,2}|など|等)?|\b${enSupplies.SUPPLY_NOUNS}(?:e?s)?)`;
+  (?:${jaSupplies.SUPPLY_NOUNS} ?(?:\d+[^\d\s]{1,2}|など|等|多めに?)?|\b${enSupplies.SUPPLY_NOUNS}(?:e?s)?)`;
 export const EMPTY_VALUE = pattern`^(?:${jaSupplies.EMPTY_VALUES}|${enSupplies.EMPTY_VALUES})$`;

@@ -34,7 +34,7 @@ export const EVENT_PREDICATES = anyOf`
 `;
 
 export const CLOSURE_PHRASES = anyOf`
-  no school|no classes|school (?:will be |is )?(?:closed|reopens|resumes)|early (?:dismissal|release|out)|we break up|we will be closed
+  no school|no classes|school (?:will be |is )?(?:closed|reopens|resumes)|early (?:dismissal|release|out)|we break up|re-?opens?(?= on)|we will be closed
 `;
 export const TERM_PHRASES = anyOf`
   (?:first|last|final) day of \w+(?: \d)?|(?:half|1/2|minimum) day(?: of school)?|end of (?:the )?(?:term|year)(?: \d)?(?= (?:is|will|on))

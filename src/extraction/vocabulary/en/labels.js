@@ -6,16 +6,16 @@ export const LABELS = {
   supplies: anyOf`
     (?:what|things|items) to (?:bring|pack|send)(?: (?:and|&) wear| along| in)?|(?:to |please )?(?:bring|pack|send in)
     what (?:you|they|your child|children|students)(?: will|'ll)? needs?|(?:packing|kit|supply|equipment|gear) list
-    (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|checklist|needed|BYO
+    (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|(?:students|children|pupils) (?:will )?(?:need|require|bring)|checklist|needed|BYO
   `,
   deadline: anyOf`(?:\w+ )?deadline|due(?: date| by)?|closing date|RSVP(?: by)?|(?:return|reply|pay) by`,
   rainDate: anyOf`(?:rain|reserve|back-?up|wet weather) (?:date|day)`,
   date: anyOf`when|dates?(?: (?:and|&) times?|/time)?|(?:event|trip|excursion|start) date|date of \w+|day`,
-  time: anyOf`(?:start |meeting |arrival |departure )?times?|depart(?:ure|s|ing)?|meet|arrive|leaving`,
-  title: anyOf`events?|what|activity|re|subject|excursion|trip`,
+  time: anyOf`(?:start |meeting |arrival |departure )?times?|(?:depart(?:ure|s|ing)?|leave)(?: (?:from )?school)?|meet|arrive|leaving`,
+  title: anyOf`events?|what|activity|re|subject|excursion|trip|(?:event|excursion|trip|activity) (?:name|title)|name of \w+`,
   other: anyOf`
     where|venue|location|place|destination|who|cost(?: per \w+)?|price|fee|tickets|wear|what to wear|dress(?: code)?|uniform
-    clothing|transport(?:ation)?|travel|contact|return(?:ing| time)?|pick[- ]?up|dismissal|why|(?:please )?leave at home|(?:what )?not to bring|(?:please )?do not (?:bring|pack|send)|notes?|lunch|homework
+    clothing|transport(?:ation)?|travel|contact|return(?:ing| time| to school)?|pick[- ]?up|dismissal|why|(?:please )?leave at home|(?:what )?not to bring|(?:please )?do not (?:bring|pack|send)|notes?|lunch|homework
   `,
 };
 

@@ -17,7 +17,7 @@ export const BRING_VERBS = anyOf`
   (?:needs?|have|has) to (?:bring|pack|have|take)|bring(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
   send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))? with|send(?: in| along)?
   (?:will|'ll|all|also|children|students|pupils|child|they|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
-  (?:sure|ensure)(?: that)? (?:your \w+|they|children|students) (?:has|have|brings?)|should have|please provide|provide (?:your \w+|them) with
+  (?:sure|ensure)(?: that)? (?:your \w+|they|children|students) (?:has|have|brings?)|should have|(?<=should |must |and )carry|please provide|provide (?:your \w+|them) with
   (?:suggest|recommend|consider|be) (?:bringing|packing|sending)|(?:don't|do not) forget|remember
   (?<=\b(?:arrive|be at|be in|come|report)\b.{1,50})with(?= (?:an?|their|your) )
 `;
