@@ -5,7 +5,9 @@ import { resolvePageDates } from './dates/resolvePageDates';
 import { assignTitles } from './events/assignTitles';
 import { attachDetails } from './events/attachDetails';
 import { createCandidates } from './events/createCandidates';
+import { dropEmptyMentions } from './events/dropEmptyMentions';
 import { mergeMentions } from './events/mergeMentions';
+import { assignRainDates } from './events/rainDates';
 import { readMentions } from './events/readMentions';
 import { addMentionsToSections, groupIntoSections } from './events/sections';
 import { assertInputSize } from './inputLimits';
@@ -16,12 +18,14 @@ import { dateFurtherEvents, dateWeekdayRows } from './statements/impliedDates';
 import { markLabelValues, markNumberedFields } from './statements/labelValues';
 import { readStatements } from './statements/readStatements';
 import { dropPageNumbers, filterBareDays } from './statements/scheduleRuns';
+import { markSupplyLists } from './statements/supplyLists';
 import { containsJapanese } from './text/patterns';
 
 // Each refiner annotates the statements in place, and relies on the ones before it.
 const STATEMENT_REFINERS = [
   markMonthHeadings,
   markNumberedFields,
+  markSupplyLists,
   markLabelValues,
   dropPageNumbers,
   filterBareDays,
@@ -68,5 +72,6 @@ export function extractCandidates(recognition, { referenceDate: referenceText, r
   addMentionsToSections(mentions);
   assignTitles(mentions);
   attachDetails(mentions, statements);
-  return createCandidates(mergeMentions(mentions, language), referenceDate, language);
+  assignRainDates(mentions, language);
+  return createCandidates(mergeMentions(dropEmptyMentions(mentions)), referenceDate, language);
 }

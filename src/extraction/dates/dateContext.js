@@ -60,9 +60,10 @@ export function createDateContext(statements, { referenceDate, region, isJapanes
   const datedLines = statements
     .map((statement) => ({ statement, date: readIssueDate(statement, statements.length, context) }))
     .filter(({ date }) => date);
-  // Once the page bears a date up to today, a later date is an event.
+  // A date after the scan is an event if the page bears an earlier date, or no other.
+  const dateCount = statements.filter(({ dateGroups }) => dateGroups.length > 0).length;
   const pastLines = datedLines.filter(({ date }) => date.epochDay <= referenceDate.epochDay);
-  const issues = pastLines.length > 0 ? pastLines : datedLines.slice(0, 1);
+  const issues = pastLines.length > 0 ? pastLines : datedLines.slice(0, dateCount > 1 ? 1 : 0);
   // A footer may print an older date, such as a form's revision.
   const issueDate =
     issues.reduce(

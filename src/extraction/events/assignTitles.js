@@ -52,39 +52,40 @@ function maskDates({ text, dateGroups }) {
   );
 }
 
-function chooseSentenceTitle(mention) {
+function readOwnName({ text, statement, role }) {
+  const name = readSentenceTitle(text, role === 'deadline');
+  if (name || statement.dateGroups.length === 1) return name;
+  return readSentenceTitle(maskDates(statement), role === 'deadline');
+}
+
+/** The heading is the fuller name: "Easter Hat Parade" above "The parade starts…". */
+function isNamedByHeading(name, mention) {
   const { statement } = mention;
-  const { section } = statement;
-  const isDeadline = mention.role === 'deadline';
-  const name =
-    readSentenceTitle(mention.text, isDeadline) ??
-    (statement.dateGroups.length > 1 ? readSentenceTitle(maskDates(statement), isDeadline) : null);
-  if (!name)
-    return (
-      createTitle(
-        !isDeadline && !isNearHeading(statement) && findNameInParagraph(statement),
-        TITLE_SOURCE.context,
-      ) ?? findContextTitle(mention)
-    );
-  if (!isDeadline && section.isEventName) {
-    const isNamedByHeading = containsKey(createTitleKey(section.title), createTitleKey(name.text));
-    const isExplainedByHeading =
-      name.isGeneric &&
-      isOnlyMention(mention) &&
-      isNearHeading(statement) &&
-      !containsKey(createTitleKey(name.text), createTitleKey(section.title));
-    if (isNamedByHeading || isExplainedByHeading)
-      return createTitle(section.title, TITLE_SOURCE.heading);
-  }
-  if (name.isCertain && !name.isBare) return createTitle(name.text, TITLE_SOURCE.sentence);
-  const paragraphName =
-    !isDeadline &&
-    !(section.isEventName && isNearHeading(statement)) &&
-    findNameInParagraph(statement);
-  if (paragraphName) return createTitle(paragraphName, TITLE_SOURCE.context);
-  const prefersContext = name.isBare || (section.title && isOnlyMention(mention));
+  if (mention.role === 'deadline' || !statement.section.isEventName) return false;
+  const [headingKey, nameKey] = [statement.section.title, name.text].map(createTitleKey);
+  if (containsKey(headingKey, nameKey)) return true;
   return (
-    (prefersContext && findContextTitle(mention)) || createTitle(name.text, TITLE_SOURCE.context)
+    name.isGeneric &&
+    isOnlyMention(mention) &&
+    isNearHeading(statement) &&
+    !containsKey(nameKey, headingKey)
+  );
+}
+
+function chooseSentenceTitle(mention) {
+  const { statement, role } = mention;
+  const { section } = statement;
+  const name = readOwnName(mention);
+  if (name && isNamedByHeading(name, mention))
+    return createTitle(section.title, TITLE_SOURCE.heading);
+  if (name?.isCertain && !name.isBare) return createTitle(name.text, TITLE_SOURCE.sentence);
+
+  const isHeadingCloser = isNearHeading(statement) && (section.isEventName || !name);
+  const paragraphName = role !== 'deadline' && !isHeadingCloser && findNameInParagraph(statement);
+  if (paragraphName) return createTitle(paragraphName, TITLE_SOURCE.context);
+  const prefersContext = !name || name.isBare || (section.title && isOnlyMention(mention));
+  return (
+    (prefersContext && findContextTitle(mention)) || createTitle(name?.text, TITLE_SOURCE.context)
   );
 }
 
@@ -104,8 +105,22 @@ function qualifyDeadlineTitle(title, ownWords) {
   };
 }
 
+/** Chooses the title of a row that has a date and no title of its own. */
+function chooseBareRowTitle(mention) {
+  const { section, paragraph, previous, isTableRow, dateGroups } = mention.statement;
+  // A table without a column of titles lists the dates of the event in its heading.
+  if (isTableRow)
+    return !paragraph.lines[0].hasTitleCell && section.isEventName
+      ? findContextTitle(mention)
+      : null;
+  if (dateGroups.length > 1) return null;
+  const isScheduleDay =
+    dateGroups[0].tokens[0].month === null && !section.isEventName && previous !== section.heading;
+  return takeTitleFromNextLine(mention) ?? (isScheduleDay ? null : findContextTitle(mention));
+}
+
 function chooseTitle(mention) {
-  const { label, isSentence, isTableRow, dateGroups } = mention.statement;
+  const { label, isSentence } = mention.statement;
   const rowTitle = readOwnRowTitle(mention);
   if (rowTitle && !isBareDeadline(rowTitle) && !isNoteUnderHeading(mention, rowTitle))
     return createTitle(rowTitle, TITLE_SOURCE.row);
@@ -115,22 +130,7 @@ function chooseTitle(mention) {
       : qualifyDeadlineTitle(findContextTitle(mention), rowTitle ?? label?.name);
   }
   if (isSentence) return chooseSentenceTitle(mention);
-  if (label) return findContextTitle(mention);
-  // A table without a column of titles lists the dates of the event in its heading.
-  const { section, paragraph } = mention.statement;
-  if (isTableRow && !paragraph.lines[0].hasTitleCell && section.isEventName)
-    return findContextTitle(mention);
-  const isEmptyRow = isTableRow || dateGroups.length > 1;
-  if (isEmptyRow) return null;
-  // In a schedule of days, a day with nothing beside or below it is empty.
-  const isScheduleDay =
-    dateGroups[0].tokens[0].month === null && !mention.statement.section.isEventName;
-  return (
-    takeTitleFromNextLine(mention) ??
-    (isScheduleDay && mention.statement.previous !== mention.statement.section.heading
-      ? null
-      : findContextTitle(mention))
-  );
+  return label ? findContextTitle(mention) : chooseBareRowTitle(mention);
 }
 
 /** Sets `title` on each mention: from its own row or sentence, or else from what surrounds it. */

@@ -11,6 +11,8 @@ import { EVENT_NAME, PUBLIC_HOLIDAY } from '../vocabulary';
 
 const DEFAULT_TITLES = { ja: '学校行事', en: 'School event' };
 
+const SUPPLIES_TITLES = { ja: '持ち物', en: 'Things to bring' };
+
 const WARNING_CONFIDENCES = {
   weekdayMismatch: 0.3,
   ambiguousDateOrder: 0.35,
@@ -22,7 +24,14 @@ const WARNING_CONFIDENCES = {
 const BASE_CONFIDENCE = 0.7;
 const EVIDENCE_CONFIDENCE = 0.1;
 
-function getWarning({ date, warning, isYearPrinted, title }, referenceDate) {
+/** An untitled day of a timetable, or an untitled deadline, is still about its supplies. */
+function getTitle({ title, isTableRow, role, supplies }, language) {
+  if (title) return title.text;
+  if (isTableRow) return SUPPLIES_TITLES[language];
+  return role === 'deadline' ? (supplies[0] ?? null) : null;
+}
+
+function getWarning({ date, warning, isYearPrinted }, title, referenceDate) {
   const dayOffset = date.epochDay - referenceDate.epochDay;
   if (warning) return warning;
   if (dayOffset < 0) return 'pastDate';
@@ -30,7 +39,7 @@ function getWarning({ date, warning, isYearPrinted, title }, referenceDate) {
   return title ? null : 'titleMissing';
 }
 
-function scoreConfidence({ title, time, supplies, isConfirmed }) {
+function scoreConfidence({ time, supplies, isConfirmed }, title) {
   const evidence = [isConfirmed, EVENT_NAME.test(title), time !== null || supplies.length > 0];
   return Number(
     (BASE_CONFIDENCE + EVIDENCE_CONFIDENCE * evidence.filter(Boolean).length).toFixed(2),
@@ -40,7 +49,7 @@ function scoreConfidence({ title, time, supplies, isConfirmed }) {
 /** Lower is more useful: upcoming before past, and events before rain dates and holidays. */
 function rankUsefulness({ date, title, role }, referenceDate) {
   if (date.epochDay < referenceDate.epochDay) return 3;
-  if (title && PUBLIC_HOLIDAY.test(title)) return 2;
+  if (title && PUBLIC_HOLIDAY.test(title.text)) return 2;
   return role === 'rainDate' || !title ? 1 : 0;
 }
 
@@ -56,16 +65,17 @@ function formatField(text, maxLength) {
 }
 
 function createCandidate(event, referenceDate, language) {
-  const warning = getWarning(event, referenceDate);
+  const title = formatField(getTitle(event, language) ?? '', MAX_TITLE_LENGTH);
+  const warning = getWarning(event, title, referenceDate);
   return {
     dueDate: formatIsoDate(event.date),
-    title: formatField(event.title ?? '', MAX_TITLE_LENGTH) || DEFAULT_TITLES[language],
+    title: title || DEFAULT_TITLES[language],
     supplies: event.supplies
       .slice(0, MAX_SUPPLY_COUNT)
       .map((label) => formatField(label, MAX_SUPPLY_LABEL_LENGTH))
       .filter(Boolean),
     time: event.time?.value ?? null,
-    confidence: warning ? WARNING_CONFIDENCES[warning] : scoreConfidence(event),
+    confidence: warning ? WARNING_CONFIDENCES[warning] : scoreConfidence(event, title),
     sourceFrame: event.frame,
     warning,
   };

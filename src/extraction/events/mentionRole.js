@@ -1,22 +1,11 @@
-import { FAR_FUTURE_DAY_COUNT } from '../dates/resolveDate';
 import { compilePattern } from '../text/patterns';
 import { CANCELLATION, DEADLINE_WORD, POSTPONEMENT, RAIN_WORD } from '../vocabulary';
-import {
-  PAST_MARKERS as ENGLISH_PAST_MARKERS,
-  POSTPONEMENTS as ENGLISH_POSTPONEMENTS,
-} from '../vocabulary/en/grammar';
+import { POSTPONEMENTS as ENGLISH_POSTPONEMENTS } from '../vocabulary/en/grammar';
 import { DEADLINE_VERBS } from '../vocabulary/ja/events';
 import * as ja from '../vocabulary/ja/grammar';
 
 const pattern = compilePattern('i');
 
-const PAST_TENSE = pattern`${ja.PAST_MARKERS}|(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}|\b${ENGLISH_PAST_MARKERS}\b`;
-const NON_PAST = /ます|です|ください|\b(?:will|is|are|please|must|should|due)\b/i;
-const PAST_CLAUSE = pattern`^[^、]*(?:、[^、]*)?(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}$`;
-const ENGLISH_PAST_CLAUSE = pattern`^(?!.*\b(?:is|are|be|been|will)\b).*\b(?:[a-z]+ed|${ENGLISH_PAST_MARKERS})\b.* on $`;
-const PAST_MODIFIER = pattern`^${ja.PAST_MODIFIERS}|^ last year`;
-const BIRTH_OR_REVISION =
-  /生年月日|例\)|\b(?:born|birth|rev\.?|revised|updated|as of)\b[^.]{0,20}$/i;
 const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に(?!.{0,6}(?:登[校園]|集合|来て|お越し))|$|\)|で[すお]|と(?:な|し)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
 const DEADLINE_BEFORE =
   /\b(?:by|before|due(?: back| in)?(?: on)?|no later than|(?:orders|entries|bookings|applications|nominations|registrations?|sales|store) (?:will )?closes?(?: on)?)(?: \S+ on)?:? $/i;
@@ -25,44 +14,6 @@ const CONDITION = /場合|ことがあ|可能性|かどうか|[とに]なって�
 const NEW_DATE_AFTER = pattern`^[^、]{0,12}?(?:[にへ]、?(?:日程を)?(?:${ja.POSTPONEMENTS}|実施|行い|なり)|となり)`;
 const NEW_DATE_BEFORE = pattern`\b${ENGLISH_POSTPONEMENTS}\b.*\b(?:to|until|for):? $|\bnow (?:\w+ ){0,3}$`;
 const CALLED_OFF = pattern`(?:${ja.CANCELLATIONS}|延期)(?:し|と|に|いた|させ|です|$)|\b(?:is|are|was|been|be) (?:now )?(?:cancell?ed|called off|postponed)(?! for)`;
-// A month's table may start a few days before its issue date; older rows are a record.
-const MAX_STALE_ROW_DAY_COUNT = 10;
-const MAX_TIMESTAMP_INDEX = 3;
-const MAX_PAST_DAY_COUNT = 366;
-
-/** Whether the date belongs to a report of something done, a birth date or the like. */
-export function isReport({ date, isYearPrinted }, { before, after, statement }, context) {
-  const dayOffset = date.epochDay - context.issueDate.epochDay;
-  if (dayOffset < -MAX_PAST_DAY_COUNT || BIRTH_OR_REVISION.test(before)) return true;
-  const isTimestamp =
-    isYearPrinted &&
-    statement.index < MAX_TIMESTAMP_INDEX &&
-    dayOffset <= 0 &&
-    statement.isSentence &&
-    /^\s/.test(after);
-  if (isTimestamp) return true;
-  const isRolledForward = !isYearPrinted && dayOffset > FAR_FUTURE_DAY_COUNT;
-  const isMonthless = statement.dateGroups.every(
-    ({ tokens }) => tokens[0].month === null && tokens[0].day !== null,
-  );
-  if (dayOffset > 0 && !isRolledForward)
-    return (
-      isMonthless &&
-      (PAST_MODIFIER.test(after) || PAST_CLAUSE.test(after) || ENGLISH_PAST_CLAUSE.test(before))
-    );
-  if (PAST_MODIFIER.test(after)) return true;
-  if (!statement.isSentence)
-    return (
-      (context.isIssueDatePrinted && dayOffset < -MAX_STALE_ROW_DAY_COUNT) ||
-      /報告/.test(statement.section.heading?.text) ||
-      /\blast (?:week|year)|の様子/i.test(before + after)
-    );
-  return (
-    PAST_TENSE.test(before + after) ||
-    (dayOffset < 0 &&
-      (context.isIssueDatePrinted || !NON_PAST.test(before + after) || /\bour $/i.test(before)))
-  );
-}
 
 function isCalledOff({ before, after, statement: { text } }, nextPart) {
   const isChanged = CANCELLATION.test(text) || POSTPONEMENT.test(text);
@@ -74,7 +25,7 @@ function isCalledOff({ before, after, statement: { text } }, nextPart) {
   return Boolean(isReplaced) || CALLED_OFF.test(after);
 }
 
-/** Returns 'event', 'deadline, 'rainDate', or 'cancelled' for a date that no longer holds. */
+/** Returns 'event', 'deadline', 'rainDate', or 'cancelled' for a date that no longer holds. */
 export function getMentionRole(part, nextPart) {
   const { before, after, statement, isFirst } = part;
   const labelRole = statement.label?.role;

@@ -3,7 +3,8 @@ import { isRelativeGroup } from '../dates/findDateGroups';
 import { readSupplies } from '../supplies/readSupplies';
 import { hasUnclosedBracket } from '../text/brackets';
 import { findStartTime } from '../times/startTime';
-import { getMentionRole, isReport } from './mentionRole';
+import { getMentionRole } from './mentionRole';
+import { isReport } from './reports';
 
 const DATE_MASK = '\uE001';
 

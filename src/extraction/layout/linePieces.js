@@ -1,6 +1,6 @@
 import { isKnownSupply } from '../supplies/splitSupplyList';
 import { flatMap } from '../flatMap';
-import { parseLabel, splitMarker } from '../text/labels';
+import { isBareLabel, MAX_LABEL_LENGTH, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 import { BOILERPLATE, MASTHEAD_WORD, PLACE } from '../vocabulary';
 import {
@@ -23,19 +23,15 @@ const MAX_WORD_LENGTH = 12;
 const TIME_ONLY =
   /^\d{1,2}[:.時](?:\d\d分?)?(?: ?[ap]m)?(?: ?[~–-] ?(?:\d{1,2}[:.]\d\d(?: ?[ap]m)?)?)?$/i;
 const MAX_JOINED_LENGTH = 200;
-const MAX_LABEL_LENGTH = 30;
 const NEARBY_LINE_COUNT = 12;
 
-function isBareLabel({ text }) {
-  return (
-    text.length < MAX_LABEL_LENGTH &&
-    (/:$|^\w+ due$/.test(text) || parseLabel(splitMarker(text).body)?.value === '')
-  );
+function isFieldName({ text }) {
+  return isBareLabel(text) || (text.length < MAX_LABEL_LENGTH && /:$|^\w+ due$/.test(text));
 }
 
 function isDateTitle({ text }) {
   return (
-    !isBareLabel({ text }) &&
+    !isFieldName({ text }) &&
     !isSentence(text) &&
     !MASTHEAD_WORD.test(text) &&
     !BOILERPLATE.test(text)
@@ -88,7 +84,7 @@ function joinRowPieces(row) {
 
 /** Finds the known labels, and the other short lines that are stacked between two of them. */
 function findLabels(lines) {
-  const knownLabels = lines.filter(isBareLabel);
+  const knownLabels = lines.filter(isFieldName);
   const labels = new Set(knownLabels);
   knownLabels.forEach((label, index) => {
     const height = getHeight(label);

@@ -1,6 +1,6 @@
 // Text copied from a PDF or a web page often lists a table one cell a line, by row or by column.
 import { parseWeekdayCell } from '../dates/names';
-import { getHeaderRole, parseLabel, splitMarker } from '../text/labels';
+import { getHeaderRole, isBareLabel } from '../text/labels';
 import { normalizeText } from '../text/normalizeText';
 import { JAPANESE } from '../text/patterns';
 import { isSentence } from '../text/sentences';
@@ -15,8 +15,7 @@ const isDate = (row) => Boolean(row?.dateCell?.isAlone);
 const isWeekday = (row) => Boolean(row) && parseWeekdayCell(row.text) !== null;
 const startsWithWeekday = (row) => isWeekday(row) || /^\(?[日月火水木金土]\)?\s/.test(row.text);
 const isMonth = (row) => /^\d{1,2}月$/.test(row?.text);
-const isLabel = (row) =>
-  Boolean(row) && row.text.length < 16 && parseLabel(splitMarker(row.text).body)?.value === '';
+const isLabel = (row) => isBareLabel(row.text);
 const isTitle = (row) =>
   Boolean(row?.text) &&
   !row.dateCell &&

@@ -15,6 +15,7 @@ import {
 
 const MAX_HEADING_WIDTH = 64;
 const LARGE_TEXT_RATIO = 1.12;
+const MIN_LIST_LENGTH = 2;
 const HEADING_MARKER = /[■◆◇◎★☆▼#]/;
 const LIST_MARKER = /[・•□☐-]/;
 const NON_HEADING =
@@ -24,28 +25,24 @@ const CAPITALIZED_HEADING = /^[A-Z]{3}[A-Z\d '&!-]{4,}$/;
 const TIME_LINE = /^\d{1,2}[:.時][\d\s:.~–時分apm-]+$/i;
 const BRACKETED_HEADING = /^[【〈《≪<[].*[】〉》≫>\]]$/;
 
+function readMonthHeading({ text, isSentence, dateGroups, isTableRow }) {
+  if (isSentence || isTableRow || measureTextWidth(text) > MAX_HEADING_WIDTH) return null;
+  if (!dateGroups.every(isBareGroup) && !text.includes('月号')) return null;
+  const heading = parseMonthHeading(text);
+  // "March Book Fair" names an event, not the month of the rows below.
+  const namesEvent =
+    heading &&
+    EVENT_NAME.test(text) &&
+    !/予定|行事/.test(text) &&
+    !MASTHEAD_WORD.test(text) &&
+    !GENERIC_HEADING.test(text);
+  return namesEvent ? null : heading;
+}
+
 export function markMonthHeadings(statements) {
   for (const statement of statements) {
-    const { text, isSentence, dateGroups, isTableRow } = statement;
-    const isMasthead = MASTHEAD_WORD.test(text);
-    const hasDate = dateGroups.some((group) => !isBareGroup(group));
-    if (
-      isSentence ||
-      isTableRow ||
-      (hasDate && !/月号/.test(text)) ||
-      measureTextWidth(text) > MAX_HEADING_WIDTH
-    )
-      continue;
-    const heading = parseMonthHeading(text);
-    if (
-      !heading ||
-      (EVENT_NAME.test(text) &&
-        !isMasthead &&
-        !GENERIC_HEADING.test(text) &&
-        !/予定|行事/.test(text))
-    )
-      continue;
-    Object.assign(statement, { monthHeading: heading, isMasthead });
+    statement.monthHeading = readMonthHeading(statement);
+    statement.isMasthead = statement.monthHeading !== null && MASTHEAD_WORD.test(statement.text);
   }
 }
 
@@ -70,35 +67,41 @@ function canBeHeading(statement) {
   return !NON_HEADING.test(text) && !/[。.]$/.test(paragraph.text) && findTimes(text).length === 0;
 }
 
+function introducesText({ marker, next }) {
+  if (!next || (LIST_MARKER.test(marker) && next.marker === marker)) return false;
+  return next.isSentence || next.label !== null || next.dateGroups.length > 0;
+}
+
+function isDetailLine({ text, marker, previous }) {
+  const isVenue = PLACE.test(text) || TIME_LINE.test(previous?.text);
+  return (
+    isVenue ||
+    BOILERPLATE.test(text) ||
+    ((marker !== '' || /[、,]/.test(text)) && isSupplyList(text))
+  );
+}
+
+/** Without a cue, only its neighbors tell a heading from an item of a list or a table. */
+function isPlainHeading(statement, precedingPlainLineCount) {
+  const { text, marker, paragraph } = statement;
+  if (EVENT_NAME.test(text.replace(ORGANIZATION_SUFFIX, '')))
+    return !LIST_MARKER.test(marker) || introducesText(statement);
+  const endsList =
+    precedingPlainLineCount >= MIN_LIST_LENGTH && !paragraph.lines[0].followsBlankLine;
+  return !endsList && introducesText(statement) && !isDetailLine(statement);
+}
+
 /** Marks the lines that start a section. */
 export function markHeadings(statements) {
   let plainLineCount = 0;
   for (const statement of statements) {
-    const { text, marker, next } = statement;
-    if (!canBeHeading(statement)) {
-      plainLineCount = 0;
-    } else if (hasHeadingCue(statement)) {
-      statement.isHeading = true;
+    const isEligible = canBeHeading(statement);
+    if (!isEligible || hasHeadingCue(statement)) {
+      statement.isHeading = isEligible;
       plainLineCount = 0;
     } else if (!statement.isSentence) {
-      // Without a cue, only what follows tells a heading from an item of a list or a table.
-      const headsText =
-        next &&
-        (next.isSentence || next.label || next.dateGroups.length > 0) &&
-        (!LIST_MARKER.test(marker) || next.marker !== marker);
-      const isEventName = EVENT_NAME.test(text.replace(ORGANIZATION_SUFFIX, ''));
-      const isVenue = TIME_LINE.test(statement.previous?.text);
-      const isOtherLine =
-        isVenue ||
-        PLACE.test(text) ||
-        BOILERPLATE.test(text) ||
-        ((/[、,]/.test(text) || marker) && isSupplyList(text));
-      statement.isHeading = isEventName
-        ? headsText || !LIST_MARKER.test(marker)
-        : headsText &&
-          !isOtherLine &&
-          (plainLineCount < 2 || statement.paragraph.lines[0].followsBlankLine);
-      if (!BOILERPLATE.test(text)) plainLineCount += 1;
+      statement.isHeading = isPlainHeading(statement, plainLineCount);
+      if (!BOILERPLATE.test(statement.text)) plainLineCount += 1;
     }
   }
 }

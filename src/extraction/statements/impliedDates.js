@@ -81,27 +81,34 @@ function isUndatedLine(statement) {
   );
 }
 
+function listUndatedLinesBelow(row) {
+  const lines = [];
+  let line = row.next;
+  while (isUndatedLine(line) && line.startsParagraph && lines.length <= MAX_EXTRA_EVENT_COUNT) {
+    lines.push(line);
+    line = line.next;
+  }
+  return lines;
+}
+
+function hasTitleAbove({ previous }) {
+  return (
+    previous?.dateGroups.length === 0 &&
+    EVENT_NAME.test(previous.text) &&
+    !isDatedRow(previous.previous) &&
+    !previous.marker
+  );
+}
+
 /** An undated event between two rows of a schedule is a further event on the first row's day. */
 export function dateFurtherEvents(statements) {
   for (const row of statements.filter(isDatedRow)) {
-    const lines = [];
-    let next = row.next;
-    for (
-      ;
-      isUndatedLine(next) && next.startsParagraph && lines.length <= MAX_EXTRA_EVENT_COUNT;
-      next = next.next
-    )
-      lines.push(next);
-    if (lines.length === 0 || !isDatedRow(next) || row.dateGroups.length > 1) continue;
-    // Beside a date that is alone on its line, the adjacent line is that date's title.
-    const isTitleFirst =
-      isAlone(row) &&
-      row.previous &&
-      EVENT_NAME.test(row.previous.text) &&
-      !row.previous.dateGroups.length &&
-      !isDatedRow(row.previous.previous);
-    if (isTitleFirst || isAlone(row) !== isAlone(next)) continue;
-    for (const line of lines.slice(Number(isAlone(row)))) {
+    const lines = listUndatedLinesBelow(row);
+    const nextRow = lines.at(-1)?.next;
+    if (!isDatedRow(nextRow) || row.dateGroups.length > 1) continue;
+    if (isAlone(row) !== isAlone(nextRow) || (isAlone(row) && hasTitleAbove(row))) continue;
+    // Below a date that is alone on its line, the first line is that date's own title.
+    for (const line of lines.slice(isAlone(row) ? 1 : 0)) {
       if (EVENT_NAME.test(line.text) && !END_WORD.test(line.text))
         addDate(line, 0, { ...getFirstToken(row), isBare: false });
     }

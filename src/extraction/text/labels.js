@@ -1,6 +1,7 @@
 import * as en from '../vocabulary/en/labels';
 import * as ja from '../vocabulary/ja/labels';
 import { compilePattern } from './patterns';
+import { isSentence } from './sentences';
 
 const pattern = compilePattern('i');
 
@@ -44,6 +45,7 @@ function compileRolePatterns(japaneseWords, englishWords) {
 const LABEL_ROLES = compileRolePatterns(ja.LABELS, en.LABELS);
 const HEADER_ROLES = [...compileRolePatterns(ja.COLUMN_HEADERS, en.COLUMN_HEADERS), ...LABEL_ROLES];
 const MAX_HEADER_LENGTH = 24;
+export const MAX_LABEL_LENGTH = 30;
 
 function findRole(roles, text) {
   return roles.find(({ rolePattern }) => rolePattern.test(text))?.role ?? null;
@@ -55,6 +57,11 @@ export function splitMarker(text) {
   return { marker: marker.trim(), body: text.slice(marker.length) };
 }
 
+/** Returns the same value for all markers of one list, such as (1) and (2). */
+export function getMarkerKind(marker) {
+  return marker.replace(/\d+/, '0');
+}
+
 /** Returns `{ role, name, value }` when `text` starts with a label such as 日時 or "When:". */
 export function parseLabel(text) {
   const match = LEADING_LABEL.exec(text);
@@ -63,10 +70,20 @@ export function parseLabel(text) {
   return { role: findRole(LABEL_ROLES, name), name, value: text.slice(match[0].length) };
 }
 
+/** Whether `text` is a label with no value after it. */
+export function isBareLabel(text) {
+  return text.length < MAX_LABEL_LENGTH && parseLabel(splitMarker(text).body)?.value === '';
+}
+
 /** Parses a supplies label that follows or precedes other words, as in 始業式の持ち物. */
 export function parseNamedSuppliesLabel(text) {
-  const match = NAMED_SUPPLIES_LABEL.exec(text);
-  return match && { subject: match[1] ?? match[2], value: text.slice(match[0].length) };
+  const match = /物|もの|bring|pack|list|need/i.test(text) && NAMED_SUPPLIES_LABEL.exec(text);
+  if (!match) return null;
+  const subject = match[1] ?? match[2];
+  const isRequest = isSentence(match[0]) || /\b(?:please|should|to|will)$/i.test(subject);
+  return isRequest
+    ? null
+    : { role: 'supplies', name: '', subject, value: text.slice(match[0].length) };
 }
 
 /** Returns the role of the table column or row that `text` heads, or null. */

@@ -1,7 +1,8 @@
 import { foldText } from '../../utils/text';
 import { removeParentheses } from '../text/brackets';
 
-const MIN_SHARED_BIGRAM_SHARE = 0.6;
+/** The share of its character sequences that the shorter title must have in common with the longer. */
+export const MIN_SIMILARITY = { sameEvent: 0.7, reference: 0.6 };
 const MIN_KEY_LENGTH = 2;
 
 /** Returns the form of a title in which titles are compared. */
@@ -18,7 +19,7 @@ export function containsKey(key, partKey) {
 }
 
 /** Whether two title keys name the same event, as 遠足 and 春の遠足 do. */
-export function areKeysSimilar(firstKey, secondKey) {
+export function areKeysSimilar(firstKey, secondKey, minSimilarity = MIN_SIMILARITY.reference) {
   const [shorter, longer] =
     firstKey.length < secondKey.length ? [firstKey, secondKey] : [secondKey, firstKey];
   if (shorter.length < MIN_KEY_LENGTH) return false;
@@ -26,9 +27,7 @@ export function areKeysSimilar(firstKey, secondKey) {
   const grams = Array.from({ length: Math.max(1, shorter.length - step + 1) }, (_, index) =>
     shorter.slice(index, index + step),
   );
-  return (
-    grams.filter((gram) => longer.includes(gram)).length >= MIN_SHARED_BIGRAM_SHARE * grams.length
-  );
+  return grams.filter((gram) => longer.includes(gram)).length >= minSimilarity * grams.length;
 }
 
 /** Whether two Japanese title keys end in the same noun, as 動物園遠足 and 延期後の遠足 do. */

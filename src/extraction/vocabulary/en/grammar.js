@@ -29,6 +29,9 @@ export const FINITE_VERBS = anyOf`
 
 export const IMPERATIVES = anyOf`return|bring|send|wear|pay|pack|come|meet|sign|complete|make|let|submit|book|order|keep|see|look|get|help`;
 
+export const SALUTATIONS = anyOf`dear|hello|hi|kia ora|good \w+|yours|sincerely|(?:\w+ )?(?:regards|wishes|thanks)`;
+export const SENTENCE_OPENERS = anyOf`Please|We|The|This|Students|Children|Bring|Wear|If|All|Our|Your?`;
+
 /** Words that never start or end the name of an event or a supply. */
 export const FUNCTION_WORDS = anyOf`
   a|an|the|our|your|their|his|her|its|my|this|that|these|those|each|every|any|all|some|another
