@@ -16,7 +16,7 @@ export const scene = test.extend({
   language: ({ locale }, provide) => provide(locale.slice(0, 2)),
 
   t: async ({ language }, provide) => {
-    const translation = require('../../locales/features')[language];
+    const translation = require(`../../locales/${language}.json`);
     const resources = { [language]: { translation } };
     const options = {
       lng: language,

@@ -1,4 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -37,6 +39,10 @@ export default function Sheet({
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   useBackButton(onClose);
+
+  // The portal would keep the sheet above a screen that a link or a reminder opens.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Portal>

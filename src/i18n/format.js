@@ -1,14 +1,13 @@
 import moment from 'moment';
 import 'moment/locale/ja';
-import { DATE_FORMAT, countDaysBetween } from '../utils/dates';
+import { countDaysBetween, parseDate } from '../utils/dates';
 
 // Importing a locale also makes it the global one.
 moment.locale('en');
 
 /** Formats `date` with the pattern `dateFormats.<formatName>` of the language that `t` uses. */
 export function formatDate(t, date, formatName) {
-  return moment
-    .utc(date, DATE_FORMAT)
+  return parseDate(date)
     .locale(t('dateFormats.momentLocale'))
     .format(t(`dateFormats.${formatName}`));
 }

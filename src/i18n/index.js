@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en, ja } from '../../locales/features';
+import en from '../../locales/en.json';
+import ja from '../../locales/ja.json';
 
 export const i18n = createInstance();
 

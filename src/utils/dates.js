@@ -4,8 +4,13 @@ import moment from 'moment';
 export const DATE_FORMAT = 'YYYY-MM-DD';
 export const TIME_FORMAT = 'HH:mm';
 
-// Calendar arithmetic runs in UTC, where every day has 24 hours.
-const parseDate = (date) => moment.utc(date, DATE_FORMAT);
+/**
+ * Returns `date` as a moment in UTC, where every day has 24 hours. The engine's ISO parser is used
+ * because moment's is many times slower, and lists and schedules parse hundreds of dates.
+ */
+export function parseDate(date) {
+  return moment.utc(Date.parse(date));
+}
 
 export function getToday() {
   return moment().format(DATE_FORMAT);
@@ -18,7 +23,7 @@ export function getLocalDate(instant) {
 
 /** Returns the instant of `date` at `time` in the device's time zone. */
 export function getLocalInstant(date, time) {
-  return moment(`${date} ${time}`, `${DATE_FORMAT} ${TIME_FORMAT}`).toDate();
+  return new Date(`${date}T${time}:00`);
 }
 
 export function getMillisecondsUntilMidnight() {

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
-import { screen, within } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, within } from 'expo-router/testing-library';
 import { advanceTime, changeAppState, press, renderApp } from '../support/renderApp';
 
 const FAMILY = {
@@ -78,6 +79,14 @@ test('lists the events of the tapped day', async () => {
 test('says when the selected day has no events', async () => {
   await renderApp(FAMILY);
   expect(screen.getByText('No events on this day')).toBeOnTheScreen();
+});
+
+test('closes the add sheet when a link opens another screen', async () => {
+  await renderApp();
+  await press('Add an event');
+  act(() => router.navigate('/privacy'));
+  await advanceTime();
+  expect(screen.queryByText('Add manually')).toBeNull();
 });
 
 test('filters by child', async () => {

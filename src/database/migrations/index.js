@@ -1,5 +1,4 @@
 import { INITIAL_SCHEMA } from './001-initial-schema';
-import { SHARING_SCHEMA } from './sharing-schema';
 
 /** Migration n is at index n - 1. A released migration is never edited; append a new one. */
-export const MIGRATIONS = [INITIAL_SCHEMA + SHARING_SCHEMA];
+export const MIGRATIONS = [INITIAL_SCHEMA];

@@ -1,17 +1,22 @@
 /**
- * Builds the queries of a table whose primary key is `id`. A batch of any size is bound as one
- * JSON parameter, so it costs one statement and one call into native code.
+ * Builds the queries of a table whose primary key is `id`. A batch of any size goes in and comes
+ * out as one JSON text, so it costs one statement and one value passed through native code.
  *
- * @param {{ table: string, columns: Record<string, string>, booleanFields?: string[] }} definition
- *   `columns` maps each record field to its column name.
+ * @param {{ table: string, columns: Record<string, string>, booleanFields?: string[],
+ *   jsonFields?: string[] }} definition `columns` maps each record field to its column name.
  */
-export function createRepository({ table, columns, booleanFields = [] }) {
+export function createRepository({ table, columns, booleanFields = [], jsonFields = [] }) {
   const listColumns = (format) =>
     Object.entries(columns)
       .map(([field, column]) => format(column, field))
       .join(', ');
 
-  const selectSql = `SELECT ${listColumns((column, field) => `${column} AS "${field}"`)} FROM ${table}`;
+  const formatValue = (column, field) => {
+    if (booleanFields.includes(field)) return `json(iif(${column}, 'true', 'false'))`;
+    return jsonFields.includes(field) ? `json(${column})` : column;
+  };
+
+  const recordSql = `json_object(${listColumns((column, field) => `'${field}', ${formatValue(column, field)}`)})`;
   // SQLite's grammar needs the WHERE clause to tell ON CONFLICT from a join's ON.
   const upsertSql = `
     INSERT INTO ${table} (${listColumns((column) => column)})
@@ -19,14 +24,18 @@ export function createRepository({ table, columns, booleanFields = [] }) {
     ON CONFLICT (id) DO UPDATE SET ${listColumns((column) => `${column} = excluded.${column}`)}`;
   const deleteSql = `DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`;
 
+  /** `condition` is SQL from the calling repository; values go in `parameters`. */
+  async function findWhere(connection, condition, parameters) {
+    const { json } = await connection.getFirstAsync(
+      `SELECT json_group_array(${recordSql}) AS json FROM (SELECT * FROM ${table} WHERE ${condition})`,
+      parameters,
+    );
+    return JSON.parse(json);
+  }
+
   return {
-    async findAll(connection) {
-      const records = await connection.getAllAsync(selectSql);
-      for (const record of records) {
-        for (const field of booleanFields) record[field] = record[field] === 1;
-      }
-      return records;
-    },
+    findWhere,
+    findAll: (connection) => findWhere(connection, 'true', []),
     async saveAll(connection, records) {
       if (records.length > 0) await connection.runAsync(upsertSql, [JSON.stringify(records)]);
     },

@@ -9,7 +9,7 @@ import { createRepository } from './createRepository';
  * @property {'shared' | 'unshared' | null} ownership
  */
 
-const { saveAll } = createRepository({
+const { findWhere, saveAll } = createRepository({
   table: 'sync_records',
   columns: {
     id: 'id',
@@ -18,21 +18,13 @@ const { saveAll } = createRepository({
     outboxState: 'outbox_state',
     ownership: 'ownership',
   },
+  jsonFields: ['change'],
 });
-
-async function findWhere(connection, condition, parameter) {
-  const rows = await connection.getAllAsync(
-    `SELECT id, event_id AS "eventId", change, outbox_state AS "outboxState", ownership
-     FROM sync_records WHERE ${condition}`,
-    [parameter],
-  );
-  return rows.map((row) => ({ ...row, change: JSON.parse(row.change) }));
-}
 
 async function findWhereIn(connection, column, values) {
   if (values.length === 0) return [];
   const condition = `${column} IN (SELECT value FROM json_each(?))`;
-  return findWhere(connection, condition, JSON.stringify(values));
+  return findWhere(connection, condition, [JSON.stringify(values)]);
 }
 
 export const syncRecordRepository = {
@@ -41,7 +33,7 @@ export const syncRecordRepository = {
   /** Finds the records of these events and of their supplies. */
   findByEventIds: (connection, eventIds) => findWhereIn(connection, 'event_id', eventIds),
   findQueued: (connection, limit) =>
-    findWhere(connection, "outbox_state = 'queued' LIMIT ?", limit),
+    findWhere(connection, "outbox_state = 'queued' LIMIT ?", [limit]),
   /** Resolves with `{ queuedCount, refusedCount }`. */
   countOutbox: (connection) =>
     connection.getFirstAsync(

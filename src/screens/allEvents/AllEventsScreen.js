@@ -58,7 +58,7 @@ export default function AllEventsScreen() {
           key={showsPast}
           query={deferredQuery}
           showsPast={showsPast}
-          onShowNewsletters={() => setSegment('newsletters')}
+          onSelectSegment={setSegment}
         />
       ) : (
         <NewsletterList query={deferredQuery} />

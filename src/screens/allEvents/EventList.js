@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,7 @@ function groupByMonth(events, today, showsPast) {
   return Array.from(groups, ([month, data]) => ({ key: month, data }));
 }
 
-export default function EventList({ query, showsPast, onShowNewsletters }) {
+function EventList({ query, showsPast, onSelectSegment }) {
   const { t } = useTranslation();
   const today = useToday();
   const { bottom } = useSafeAreaInsets();
@@ -43,6 +43,7 @@ export default function EventList({ query, showsPast, onShowNewsletters }) {
   return (
     <SectionList
       sections={sections}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -78,13 +79,16 @@ export default function EventList({ query, showsPast, onShowNewsletters }) {
             icon="text-search"
             label={t('allEvents.newsletterMatches', { count: newsletterCount })}
             style={styles.heading}
-            onPress={onShowNewsletters}
+            onPress={() => onSelectSegment('newsletters')}
           />
         )
       }
     />
   );
 }
+
+// Memoized, so that a keystroke is shown before the deferred query renders the list.
+export default memo(EventList);
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
@@ -38,7 +39,7 @@ function EmptyList({ isSearch }) {
   );
 }
 
-export default function NewsletterList({ query }) {
+function NewsletterList({ query }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -66,6 +67,8 @@ export default function NewsletterList({ query }) {
     />
   );
 }
+
+export default memo(NewsletterList);
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },

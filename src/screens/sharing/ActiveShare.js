@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -24,9 +23,6 @@ export default function ActiveShare() {
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const inviteRequest = useSharingRequest(() => dispatch(inviteMember()));
   const { role, provider } = membership;
-
-  // The sheet is in a portal, so it would stay above a screen that a link or a reminder opens.
-  useFocusEffect(useCallback(() => () => dispatch(invitationChanged(null)), [dispatch]));
 
   return (
     <>
