@@ -17,6 +17,8 @@ describe('the title of a row', () => {
     ['Thursday 20 May 9.15am Class assembly', 'Class assembly'],
     ['May 20 - We Love Reading Day', 'We Love Reading Day'],
     ['May 20 - Bring Your Teddy Day', 'Bring Your Teddy Day'],
+    ['Field Trip: May 20', 'Field Trip'],
+    ['Year 2 Story Time: 20 May', 'Year 2 Story Time'],
   ])('%s is %s', (text, expected) => {
     expect(listTitles(text)).toEqual([expected]);
   });

@@ -16,6 +16,7 @@ const ROW_START = /^\uE001(?: ?\([^()]*\))?(?:\t| ?[-–:] ?| (?![a-zにはの�
 // A cell's title may run straight into its description: "2避難訓練火事のときの…".
 const GLUED_TITLE = compilePattern()`^\uE001(?![にはのかまよでをもと、~\d])([^はをがにで、。]{1,12}?${EVENT_NOUNS})(?!${EVENT_NOUNS}|[のをはがにでとへもや、])`;
 const SESSION_NUMBER = /^(?:第?\d+回目?|session \d)[\s:]*\uE001/i;
+const SESSION_SEPARATOR = /^(?:,| and| &|、) ?\uE001/;
 const DEADLINE_ACTION = /提出|申し?込み?|回答|支払い?|日|date|by/gi;
 const DEADLINE_SUFFIXES = { ja: '締切', en: 'deadline' };
 
@@ -83,7 +84,8 @@ function chooseSentenceTitle(mention) {
   const isHeadingCloser = isNearHeading(statement) && (section.isEventName || !name);
   const paragraphName = role !== 'deadline' && !isHeadingCloser && findNameInParagraph(statement);
   if (paragraphName) return createTitle(paragraphName, TITLE_SOURCE.context);
-  const prefersContext = !name || name.isBare || (section.title && isOnlyMention(mention));
+  const prefersContext =
+    !name || name.isBare || (section.title && isOnlyMention(mention) && isNearHeading(statement));
   return (
     (prefersContext && findContextTitle(mention)) || createTitle(name?.text, TITLE_SOURCE.context)
   );
@@ -130,14 +132,25 @@ function chooseTitle(mention) {
       : qualifyDeadlineTitle(findContextTitle(mention), rowTitle ?? label?.name);
   }
   if (isSentence) return chooseSentenceTitle(mention);
-  return label ? findContextTitle(mention) : chooseBareRowTitle(mention);
+  if (!label) return chooseBareRowTitle(mention);
+  return (
+    findContextTitle(mention) ??
+    createTitle(
+      label.role === 'title' && EVENT_NAME.test(label.name) && label.name,
+      TITLE_SOURCE.context,
+    )
+  );
 }
 
 /** Sets `title` on each mention: from its own row or sentence, or else from what surrounds it. */
 export function assignTitles(mentions) {
-  for (const mention of mentions) {
-    if (mention.role === 'rainDate' || mention.role === 'cancelled') continue;
-    mention.title = chooseTitle(mention);
+  mentions.forEach((mention, index) => {
+    if (mention.role === 'rainDate' || mention.role === 'cancelled') return;
+    // "Nativity: 7 December at 9.30am and 8 December at 2pm" names its event once.
+    const previous = mentions[index - 1];
+    const sharesTitle =
+      previous?.statement === mention.statement && SESSION_SEPARATOR.test(mention.text);
+    mention.title = chooseTitle(mention) ?? (sharesTitle ? previous.title : null);
     mention.titleKey = mention.title && createTitleKey(mention.title.text);
-  }
+  });
 }

@@ -7,7 +7,7 @@ import { TITLE_SOURCE } from './title';
 // Keeps the cost of finding an event by its name linear. A month's table has far fewer.
 const MAX_SEARCHED_EVENT_COUNT = 200;
 const MAX_TIME_DISTANCE = 2;
-const TIME_PREPOSITION = /から|より|出発|登[校園]|\b(?:at|from|by)\b/;
+const TIME_PREPOSITION = /から|より|時[間刻]は|出発|登[校園]|\b(?:at|from|by)\b/;
 
 function readTime({ label, text, isSentence, isHeading }) {
   if (isHeading || (label && !['time', 'date'].includes(label.role) && !/集合/.test(label.name)))

@@ -92,7 +92,12 @@ export function findContextTitle(mention) {
  */
 export function takeTitleFromNextLine(mention) {
   const { previous, next, section } = mention.statement;
-  const hasEventAbove = previous?.isHeading && !previous.isTaken && section.isEventName;
+  const isSiblingItem = Boolean(next?.marker) && next.marker === previous?.marker;
+  const hasEventAbove =
+    previous?.isHeading &&
+    !previous.isTaken &&
+    section.isEventName &&
+    !(isSiblingItem && section.previous.hasTitlesBelowDates);
   if (
     !next ||
     hasEventAbove ||

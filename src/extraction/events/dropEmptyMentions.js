@@ -1,4 +1,4 @@
-import { EVENT_NAME, ROUTINE_DAY } from '../vocabulary';
+import { EVENT_NAME, LESSON, ROUTINE_DAY } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
 // On a page with more dates than this, a date without a title is an empty day of a schedule.
@@ -22,7 +22,10 @@ function hasContent({ role, title, supplies, statement, isRelative }, dateCount)
   if (supplies.length > 0) return true;
   if (!title) return !isRelative && role !== 'rainDate' && !isEmptyDay(statement, dateCount);
   // 明日 or "Friday" is too common a word to count without an event's name.
-  return !ROUTINE_DAY.test(title.text) && (!isRelative || title.source >= TITLE_SOURCE.sentence);
+  return (
+    !ROUTINE_DAY.test(title.text) &&
+    (!isRelative || (title.source >= TITLE_SOURCE.sentence && !LESSON.test(title.text)))
+  );
 }
 
 /** Returns the mentions that a parent would put on a calendar. */

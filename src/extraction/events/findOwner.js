@@ -9,7 +9,9 @@ import { CLOSURE } from '../vocabulary';
 import { TITLE_SOURCE } from './title';
 
 const MAX_REQUEST_DISTANCE = 2;
-const SAME_DAY_WORD = /当日|on the day/i;
+const SAME_DAY_WORD = /当日|お越し|ご?来[場校園]|on the day/i;
+const DAILY_ROUTINE = /毎日|\bevery day\b|\bdaily\b/i;
+const PAGE_TITLE_SIZE_RATIO = 1.4;
 
 const isEvent = ({ role, title }) => role === 'event' && !CLOSURE.test(title?.text);
 const hasDateLabel = ({ statement }) => statement.label?.role === 'date';
@@ -92,13 +94,24 @@ function findFollowingMention({ section, index, label, paragraph }) {
   return isSectionTopic || (!label && event.statement.paragraph === paragraph) ? event : null;
 }
 
+function namesOneEvent(events) {
+  return events.every(({ titleKey }) => areKeysSimilar(titleKey, events[0].titleKey));
+}
+
+function isNamedInPageTitle({ title, statement: { section } }) {
+  return title.text === section.title && section.heading.sizeRatio >= PAGE_TITLE_SIZE_RATIO;
+}
+
 /** In a notice about one event, later subheadings such as 持ち物 or お願い still belong to it. */
 function findNoticeEvent({ index }, events) {
-  if (events.every(({ titleKey }) => areKeysSimilar(titleKey, events[0].titleKey)))
-    return events[0];
-  const last = events.findLast((event) => event.statement.index < index && isEvent(event));
-  const labelled = events.findLast((event) => event.statement.index < index && hasDateLabel(event));
-  return labelled ?? (last?.statement.section.mentionCounts.event === 1 ? last : null);
+  if (namesOneEvent(events)) return events[0];
+  const precedingEvents = events.filter((event) => event.statement.index < index && isEvent(event));
+  const last = precedingEvents.at(-1);
+  return (
+    precedingEvents.findLast(hasDateLabel) ??
+    precedingEvents.find(isNamedInPageTitle) ??
+    (last?.statement.section.mentionCounts.event === 1 ? last : null)
+  );
 }
 
 /** Returns the mention that an undated statement's supplies or time belong to, or null. */
@@ -106,6 +119,12 @@ export function findOwner(statement, titledEvents) {
   const { section, label, text, paragraph, isSentence, marker } = statement;
   const subject = label?.subject && findEventByName(label.subject, titledEvents);
   if (subject) return subject;
+  if (
+    DAILY_ROUTINE.test(label?.subject ?? text) &&
+    !section.isEventName &&
+    statement.paragraph !== statement.previous?.paragraph
+  )
+    return null;
   const preceding = findPrecedingMention(statement);
   if (preceding?.statement.paragraph === paragraph) return preceding;
   const following = findFollowingMention(statement);
@@ -126,6 +145,11 @@ export function findOwner(statement, titledEvents) {
   const isSubsection = !section.title || (label && (statement.isListItem || !section.isEventName));
   const isListForDeadline = statement.isListItem && label.name === '';
   if (deadline && (!isSubsection || isListForDeadline)) return deadline;
-  const belongsToNotice = isSubsection && (label || !isSentence || SAME_DAY_WORD.test(text));
+  const belongsToNotice =
+    isSubsection &&
+    (label ||
+      !isSentence ||
+      SAME_DAY_WORD.test(text + section.heading?.text) ||
+      namesOneEvent(titledEvents));
   return (belongsToNotice && findNoticeEvent(statement, titledEvents)) || deadline || null;
 }

@@ -8,6 +8,8 @@ import { isReport } from './reports';
 
 const DATE_MASK = '\uE001';
 
+const RETURN_TRIP =
+  /^(?:we|they) (?:will )?(?:return|be back|arrive back)(?: to school)?(?: on)? $/i;
 const CLAUSE_BOUNDARY =
   /[、;]|,? (?:and(?! [A-Z])|but|while|followed by|with(?! [A-Z])) |, (?=[a-z])/g;
 
@@ -25,12 +27,13 @@ const CLAUSE_BOUNDARY =
 
 /** Returns the index in the text between two dates at which the second date's part starts. */
 function findBoundary(gap, statement, hasTitlesFirst) {
+  if (statement.isSentence && gap.startsWith(')')) return 1;
   if (hasUnclosedBracket(gap)) return gap.lastIndexOf('(');
   if (statement.isSentence) {
     const boundaries = [...gap.matchAll(CLAUSE_BOUNDARY)].filter(({ index }) => index > 2);
     return boundaries[0]?.index ?? (hasTitlesFirst ? 0 : gap.length);
   }
-  const cueIndex = gap.search(/雨天|予備日|\brain date/i);
+  const cueIndex = gap.search(/雨天|予備日|\brain date|(?:,| and| &|、) ?$/i);
   if (cueIndex >= 0) return cueIndex;
   return hasTitlesFirst ? 0 : gap.length;
 }
@@ -56,9 +59,9 @@ function splitAtDates(statement) {
   });
 }
 
-/** A bracketed "(~24日)" only ends the row's range. */
+/** A bracketed "(~24日)", or the day of return, only ends an event that started earlier. */
 function isRangeEnd({ before, isFirst }) {
-  return !isFirst && /(?:~|\buntil |\bthrough )$/.test(before);
+  return RETURN_TRIP.test(before) || (!isFirst && /(?:~|\buntil |\bthrough )$/.test(before));
 }
 
 function isNotificationTime(text, { isSentence }) {

@@ -1,5 +1,6 @@
 import { FAR_FUTURE_DAY_COUNT } from '../dates/resolveDate';
 import { compilePattern } from '../text/patterns';
+import { EVENT_NAME } from '../vocabulary';
 import { PAST_MARKERS as ENGLISH_PAST_MARKERS } from '../vocabulary/en/grammar';
 import * as ja from '../vocabulary/ja/grammar';
 
@@ -8,7 +9,7 @@ const pattern = compilePattern('i');
 const PAST_TENSE = pattern`${ja.PAST_MARKERS}|(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}|\b${ENGLISH_PAST_MARKERS}\b`;
 const NON_PAST = /ます|です|ください|\b(?:will|is|are|please|must|should|due)\b/i;
 const PAST_CLAUSE = pattern`^[^、]*(?:、[^、]*)?(?<!${ja.ANNOUNCEMENTS}(?:し|いたし|致し)?)${ja.PAST_ENDINGS}$`;
-const ENGLISH_PAST_CLAUSE = pattern`^(?!.*\b(?:is|are|be|been|will)\b).*\b(?:[a-z]+ed|${ENGLISH_PAST_MARKERS})\b.* on $`;
+const ENGLISH_PAST_CLAUSE = pattern`^(?!.*\b(?:is|are|be|been|will|please|if|by)\b).*\b(?:[a-z]+ed|${ENGLISH_PAST_MARKERS})\b.* on $`;
 const PAST_MODIFIER = pattern`^${ja.PAST_MODIFIERS}|^ last year`;
 const BIRTH_OR_REVISION =
   /生年月日|例\)|\b(?:born|birth|rev\.?|revised|updated|as of)\b[^.]{0,20}$/i;
@@ -46,7 +47,10 @@ function isPastSentence({ before, after }, dayOffset, context) {
 /** Whether the date belongs to a report of something done, a birth date or the like. */
 export function isReport({ date, isYearPrinted }, part, context) {
   const dayOffset = date.epochDay - context.issueDate.epochDay;
-  if (dayOffset < -MAX_PAST_DAY_COUNT || BIRTH_OR_REVISION.test(part.before)) return true;
+  const isHistory =
+    dayOffset < -MAX_PAST_DAY_COUNT &&
+    (part.statement.isSentence || !EVENT_NAME.test(part.before + part.after));
+  if (isHistory || BIRTH_OR_REVISION.test(part.before)) return true;
   const isRolledForward = !isYearPrinted && dayOffset > FAR_FUTURE_DAY_COUNT;
   if (dayOffset > 0 && !isRolledForward) return isPastDay(part);
   if (PAST_MODIFIER.test(part.after) || (isYearPrinted && isTimestamp(part))) return true;

@@ -39,7 +39,9 @@ function isPageHeader({ text, sizeRatio, rows }) {
     !rows &&
     (sizeRatio > TITLE_SIZE_RATIO ||
       (!isSentence(text) &&
-        (MASTHEAD_WORD.test(text) || BOILERPLATE.test(text) || /\d[年月/.]\d/.test(text))))
+        (MASTHEAD_WORD.test(text) ||
+          BOILERPLATE.test(text) ||
+          /\d[年月/.]\d|\b20\d\d$/.test(text))))
   );
 }
 

@@ -25,31 +25,35 @@ function followsMonthHeading(statements, firstIndex) {
     .some(({ monthHeading }) => monthHeading);
 }
 
+function continuesRun(statement, previous, statements) {
+  if (statement.index - previous.index > MAX_SKIPPED_STATEMENT_COUNT) return false;
+  const crossesMonth = statements
+    .slice(previous.index, statement.index)
+    .some(({ monthHeading }) => monthHeading);
+  return !crossesMonth && getFirstToken(statement).day >= getFirstToken(previous).day;
+}
+
+function isSchedule(run, statements) {
+  const [{ label, previous, isTableRow, index }] = run;
+  if (label || (run.length < MIN_SENTENCE_RUN_LENGTH && run.some(({ isSentence }) => isSentence)))
+    return false;
+  if (isTableRow && previous?.dateGroups[0]?.start === 0) return true;
+  if (previous?.monthHeading && (run.length === 1 || !previous.isMasthead)) return true;
+  return (
+    run.length >= MIN_RUN_LENGTH && followsMonthHeading(statements, index) && !isItemNumbering(run)
+  );
+}
+
 /** Keeps a bare number as a day only in an ascending run of rows under a month heading. */
 export function filterBareDays(statements) {
   const runs = [];
   for (const statement of statements.filter(isRowWithBareDay)) {
-    const previous = runs.at(-1)?.at(-1);
-    const continuesRun =
-      previous &&
-      statement.index - previous.index <= MAX_SKIPPED_STATEMENT_COUNT &&
-      !statements.slice(previous.index, statement.index).some(({ monthHeading }) => monthHeading) &&
-      getFirstToken(statement).day >= getFirstToken(previous).day;
-    if (continuesRun) runs.at(-1).push(statement);
+    const run = runs.at(-1);
+    if (run && continuesRun(statement, run.at(-1), statements)) run.push(statement);
     else runs.push([statement]);
   }
-  for (const run of runs) {
-    const [first] = run;
-    const isAfterDatedRow =
-      statements[first.index - 1]?.dateGroups[0]?.start === 0 && first.isTableRow;
-    const isUnderMonth =
-      statements[first.index - 1]?.monthHeading ||
-      (run.length >= MIN_RUN_LENGTH && followsMonthHeading(statements, first.index));
-    const isSchedule =
-      !first.label &&
-      (run.length >= MIN_SENTENCE_RUN_LENGTH || !run.some(({ isSentence }) => isSentence)) &&
-      (isAfterDatedRow || (isUnderMonth && (run.length === 1 || !isItemNumbering(run))));
-    if (!isSchedule) run.forEach((statement) => statement.dateGroups.shift());
+  for (const run of runs.filter((other) => !isSchedule(other, statements))) {
+    run.forEach(({ dateGroups }) => dateGroups.shift());
   }
 }
 

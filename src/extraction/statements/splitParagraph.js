@@ -16,7 +16,7 @@ const MAX_STATEMENT_LENGTH = 400;
 const STATEMENT_CHUNK = compilePattern(
   'g',
 )`[^]{1,${MAX_STATEMENT_LENGTH}}(?=\s|$)|[^]{${MAX_STATEMENT_LENGTH}}`;
-const LABEL_HINT = /\D:|[物品【〈《≪<[〔]|もの/;
+const LABEL_HINT = /\D:|[物品【〈《≪<[〔]|もの|用意|持参/;
 const ROW_DATE = compilePattern('g')`
   (?<![\d月~(]|[)\d][・、,.]|から)(?:\d{1,2}月)?\d{1,2}日\(${JAPANESE_WEEKDAY}\)(?![にはのかまよでをもとがへ、)])
   |(?<=^|\s)\d{1,2}\s${JAPANESE_WEEKDAY}(?=\s|$)`;
@@ -50,9 +50,11 @@ function splitLongText(text) {
 
 function startsOwnLabel(text, start, previousStart) {
   const label = parseLabel(text.slice(start));
-  // "that day:" ends a sentence, although "Day:" is a label.
-  if (label?.role !== 'supplies' && /[a-z] [a-z]/.test(text.slice(start - 2, start + 1)))
-    return false;
+  // "Field Trip:" and "Story Time:" are names, although "Trip:" and "Time:" are labels.
+  const endsName =
+    /^(?:[^\d:]|\d(?= [A-Z]))*[a-z] $/i.test(text.slice(previousStart, start)) &&
+    !/^(?:when|where|date)$/i.test(label?.name);
+  if (endsName && label?.role !== 'supplies') return false;
   // "What to bring:" must not split again before "bring:".
   const enclosingLabel = parseLabel(splitMarker(text.slice(previousStart)).body);
   return (

@@ -27,7 +27,10 @@ function canBeItem({ text, marker, isSentence, label, dateGroups }) {
 
 /** An unknown word is an item unless it heads the text below it. */
 function isUnknownItem({ text, marker, next, paragraph }) {
-  const headsNext = next && !next.marker && !isKnownSupply(next.text);
+  const isFollowedByItem =
+    next &&
+    (isKnownSupply(next.text) || (canBeItem(next) && next.next && isKnownSupply(next.next.text)));
+  const headsNext = next && !next.marker && !isFollowedByItem && !next.label;
   return !marker && !headsNext && !EVENT_NAME.test(text) && !paragraph.lines[0].followsBlankLine;
 }
 

@@ -7,7 +7,8 @@ import { isKnownSupply, splitSupplyList } from './splitSupplyList';
 const pattern = compilePattern('i');
 
 const REQUEST = compilePattern('gi')`\b${BRING_VERBS}:? (?!to )`;
-const REQUIREMENT = /^(?!.*\bno )(.+?) (?:is|are|will be) (?:required|needed|essential)\b/i;
+const REQUIREMENT =
+  /^(?!.*\b(?:no|not|if|as) )(.+?) (?:(?:is|are|will be) )?(?:required|needed|essential)(?=$|,| for| on)/i;
 const NEGATION = pattern`\b${NEGATIONS} (?:\w+ ){0,3}$`;
 const TERMINATOR = pattern`,? ${LIST_TERMINATORS}\b| [-–] |[\t\uE001]|,? (?:and )?${BRING_VERBS} |,? (?:is|are|will) `;
 const NON_SUPPLY =

@@ -14,14 +14,16 @@ const USE_VERB = '(?:を(?:使います|使用します|つかいます|使う|�
 const OBJECTLESS_REQUEST = `(?:${BRING_ADVERBS}|[、\uE001])*${BRING_VERBS}`;
 const USE_WITH_REQUEST = compilePattern()`${USE_VERB}(?:ので|ため|から)${OBJECTLESS_REQUEST}`;
 const PREPARATION = compilePattern()`(?:には?(?:記名を?し|名前を書い)|(?:のみ|は)洗濯を?し)て?、?(?=${OBJECTLESS_REQUEST})`;
+const IF_OWNED =
+  /が(?:ある|あれば|ありましたら)(?:方は|人は|場合は)?、?(?=お持ち|持た|持っ|ご持参)/;
 const USE = compilePattern()`(?:${USE_VERB}|を(?:配りました|配[付布]しました|持ち帰りま(?:す|した)|集めて(?:い|おり)ます))$`;
 const BARE_REQUEST = compilePattern()`^(?:${OBJECTLESS_REQUEST}|[^を]*(?:持たせて|お持ち(?!帰)|ご持参))`;
 const DEFINITION =
   /(?:持ち物|もちもの|持って[く来]る(?:もの|物)|(?:用意|準備)する(?:もの|物)|必要な(?:もの|物))は、?(.+?)(?:です|になります|となります|$)/;
 const CLAUSE_END = compilePattern('g')`
-  ${EVENT_NOUNS} |\) |ても(?![よい良か構大])、?|[^、と・ ](?=「)|ので、?|ため[にの]?、?|(?<=[」科工])で|までに|(?<![ぁ-ゖ])(?:には?|から|で|は)、|として|の中に|ますが|ですが|[\t:]|\uE001~?(?:開始|集合|出発|の朝)?の?[にはも]?[、 ]?
+  ${EVENT_NOUNS} |\) |ても(?![よい良か構大])、?|[^、と・ ](?=「)|ので、?|ため[にの]?、?|(?<=[」科工])で|までに|(?<![ぁ-ゖ])(?:には?|から|で|は)、|として|(?:場合|際|とき|日)に?も、?|の中に|ますが|ですが|[\t:]|\uE001~?(?:開始|集合|出発|の朝)?の?[にはも]?[、 ]?
   |(?:[^ぁ-ゖ、・と の]|[にでてとへ]|さん|ども|たち|とき)は、?(?!さみ|ちまき|き[な慣替])
-  |[をが][^、]{0,10}[^、][しりきみて]、|(?:さて|また|なお|当日|毎日|必ず|各自|ながら|よう|際|場合|上|うえ|方|さんに|様に)、|^(?:当日|毎日|必ず|各自で?|お子さ[んま]に)は?、?`;
+  |[をが][^、]{0,10}[^、][しりきみて]、|[一-鿿]し、|(?:さて|また|なお|当日|毎日|必ず|各自|ながら|よう|際|場合|上|うえ|方|さんに|様に)、|^(?:当日|毎日|必ず|各自で?|お子さ[んま]に)は?、?`;
 const ABSTRACT_NOUN =
   /(?:協力|理解|連絡|確認|注意|記入|記名|提出|申し?込み?|予約|手続き|許可|印|心|気持ち|興味|関心|自信|目標|意識|責任|余裕|時間|こと|もの|物|準備|対応)$/;
 
@@ -38,6 +40,7 @@ export function readJapaneseSupplies(sentence, nextSentence) {
   const text = sentence
     .replace(USE_WITH_REQUEST, 'を持たせて')
     .replace(PREPARATION, 'を')
+    .replace(IF_OWNED, 'を')
     .replace(USE, (match) => (BARE_REQUEST.test(nextSentence) ? 'を持たせて' : match));
   const definition = DEFINITION.exec(text);
   if (definition) return splitSupplyList(definition[1]);

@@ -7,8 +7,10 @@ import { readJapaneseSupplies } from './japaneseSupplySentence';
 import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
 
 const REQUEST_HINT =
-  /[持用準忘必使配要入集]|いり|も[たっち]|bring|pack|send|need|require|BYO|come|carry|with|ha[sv]|provide|forget|remember/i;
+  /[持用準忘必使配要入集願]|いり|も[たっち]|bring|pack|send|need|require|BYO|come|carry|with|ha[sv]|provide|forget|remember/i;
 const LIST_ENDING = /(?:を?ご?持参|です|[にと]なります)$/;
+const TRAILING_REMARK = / \S*(?:ください|ます|ましょう)$/;
+const PRICE_OR_INSTRUCTION = /\d円(?![分以程ま)])|[をがは]\S*[るうむく]$/;
 const PARENTHESIZED = /\(([^()]+)\)/g;
 
 function readRequest(sentence, nextText = '') {
@@ -37,22 +39,33 @@ function readRowSupplies(text) {
     .flat();
 }
 
+function readLabelledSupplies(text, { isSentence, isTableRow }) {
+  const requestedItems = isSentence ? readRequest(text) : [];
+  if (requestedItems.length > 0) return requestedItems;
+  const cell = isTableRow ? text.split('\t')[0] : text;
+  // A remark may follow the items after a space: "水筒 タオル 動きやすい服装でお越しください".
+  const listText = isSentence
+    ? cell.replace(LIST_ENDING, '').replace(TRAILING_REMARK, '')
+    : cell.replace(LIST_ENDING, '');
+  return splitSupplyList(listText.replace(/^.*\uE001[^:]{0,3}:|\uE001/g, ''));
+}
+
+/** A bullet or a separator marks supplies only where the line names known things to bring. */
+function readUnlabelledList({ text, marker, isTableRow }) {
+  const isList =
+    isTableRow || (marker === '※' ? /[、,・]/.test(text) : marker !== '' || /[、,]/.test(text));
+  return isList && !PRICE_OR_INSTRUCTION.test(text) && isSupplyList(text)
+    ? splitSupplyList(text)
+    : [];
+}
+
 /** Returns the supplies in `text`, which is all or part of `statement` with U+E001 for each date. */
 export function readSupplies(text, statement) {
-  const { label, isSentence, marker, dateGroups, isTableRow } = statement;
-  if (label?.role === 'supplies') {
-    const requestedItems = isSentence ? readRequest(text) : [];
-    const listText = (isTableRow ? text.split('\t')[0] : text).replace(LIST_ENDING, '');
-    return requestedItems.length > 0
-      ? requestedItems
-      : splitSupplyList(listText.replace(/^.*\uE001[^:]{0,3}:|\uE001/g, ''));
-  }
-  if (statement.isHeading || (statement.isTaken && !/\(/.test(text))) return [];
+  const { label, isSentence, dateGroups } = statement;
+  if (label?.role === 'supplies') return readLabelledSupplies(text, statement);
+  if (statement.isHeading || (statement.isTaken && !text.includes('('))) return [];
   const requestedItems = readRequest(text, statement.next?.text);
   if (requestedItems.length > 0 || isSentence || label) return requestedItems;
   if (dateGroups.length > 0) return statement.section.isReplySlip ? [] : readRowSupplies(text);
-  const isListed = (marker !== '' && marker !== '※') || isTableRow || /[、,]/.test(text);
-  return isListed && !/\d円|[をがは]\S*[るうむく]$/.test(text) && isSupplyList(text)
-    ? splitSupplyList(text)
-    : [];
+  return readUnlabelledList(statement);
 }

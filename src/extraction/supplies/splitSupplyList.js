@@ -13,15 +13,16 @@ import { CHECKLIST_HEADERS, NEGATIONS, SUPPLY_NOUNS } from '../vocabulary/ja/sup
 
 const pattern = compilePattern('g');
 
-const SEPARATOR = pattern`[、;\t${BULLETS}]|,(?!\d{3})|(?<!\d)/(?!\d)|\(\d{1,2}\)|(?<=^|\s)\d{1,2}[.)](?!\d)|(?<=[${JAPANESE}])\.`;
+const SEPARATOR = pattern`[、;\t${BULLETS}]|,(?!\d{3})|(?<!\d)/(?!\d)|(?:^| )- |\(\d{1,2}\)|(?<=^|\s)\d{1,2}[.)](?!\d)|(?<=[${JAPANESE}])\.`;
 const JAPANESE_CONJUNCTION = pattern`
   (?<=[^${HIRAGANA}\s]) ?と(?![うきしもこ]|な[っりる]|い[うっ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|(?<=${SUPPLY_NOUNS})と(?=${SUPPLY_NOUNS})|(?<=[^${HIRAGANA}\s])や(?=\S{2})|及び|および|に加えて?|のほかに?`;
 const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
   /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
+const OWNER_PREFIX = /^(?:[^:()]{1,12}(?<!\d): ?(?=\S)|\([^()]*は\))/;
 const TRAILING_WORDS =
-  /(?:など|等|です|多めに?|の[2-9]点|\betc| in an? [a-z ]{0,12}(?:bag|backpack))?[\s.!。:]*$/;
+  /(?:など|等|です|※\d|多めに?|の[2-9]点|\betc| in an? [a-z ]{0,12}(?:bag|backpack))?[\s.!。:]*$/;
 const NEGATED_ITEM = compilePattern(
   'i',
 )`${NEGATIONS}|\bnot (?:needed|required|allowed)|\bprovided\b|^no\b`;
@@ -48,6 +49,7 @@ function splitAtSpaces(item, hasOtherSeparators) {
 
 function cleanItem(item) {
   return balanceParentheses(item)
+    .replace(OWNER_PREFIX, '')
     .replace(LEADING_WORDS, '')
     .replace(TRAILING_WORDS, '')
     .replace(/^「(.*)」$/, '$1');

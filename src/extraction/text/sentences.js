@@ -12,7 +12,7 @@ const MIN_TERMINATED_WORD_COUNT = 7;
 const LOWERCASE_WORDS = /(?: [a-z]+\b.*?){3}/;
 
 export const SENTENCE_BOUNDARY = compilePattern('g')`
-  。|(?<=[すねよういんたか])[!?]{1,5}(?![」』)])|(?!^)※
+  。|(?<=[すねよういんたか])[!?]{1,5}(?![」』)])|(?!^)※(?!\d[、,・]|\d$)
   |(?=[.!?])(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]{1,5}"?\s+(?=\*?["A-Z])`;
 
 export function countWords(text) {

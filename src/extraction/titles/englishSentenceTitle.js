@@ -17,10 +17,10 @@ const PHRASE = compilePattern(
 const PROPER_NAME =
   /(?<![\w'-])(?:[A-Z][\w'-]*|\d+(?:st|nd|rd|th))(?: (?:(?:of|and|&|the|to|for|with|a|in the|of the) )?(?:[A-Z][\w'-]*|\d\w*))+/g;
 const DESTINATION =
-  /^ to (?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?<=the )(?:local )?[a-z]+(?: (?:museum|park|centre|center|station|farm))?)/;
+  /^ to (?:the )?(?:[A-Z][\w']*(?: (?:of )?[A-Z][\w']*)*|(?<=the )(?:local )?[a-z]+(?: (?:museum|park|centre|center|station|farm|library|patch|garden|pool|church|theat(?:re|er)))?)/;
 const PURPOSE = compilePattern(
   'i',
-)`^ (?:for|about|on) (?:the )?${CONTENT_WORD}(?: ${CONTENT_WORD})*`;
+)`^ (?:for|about|on|from|with) (?:the )?${CONTENT_WORD}(?: ${CONTENT_WORD})*`;
 const QUOTED_NAME = /(?<=^|\s)['"]( ?[A-Z][^"]{2,40}?)['"](?!\w)/;
 const QUOTED_EVENT_NAME = pattern`${QUOTED_NAME.source}(?:( ${en.EVENT_NOUNS}s?\b)|(?<=\b${en.EVENT_NOUNS}.))`;
 const VISIT =
@@ -60,6 +60,7 @@ function listFixedPhrases(text, phrases) {
 }
 
 function scoreDeadlinePhrase(name, before, after) {
+  if (!DEADLINE_ENDING.test(name) && /^ (?:must|should|needs? to) be /.test(after)) return 2.5;
   const isSubjectOrObject =
     EVENT_PREDICATE.test(after) || /^ due/.test(after) || DEADLINE_VERB.test(before);
   return (
@@ -102,7 +103,7 @@ export function listEnglishNames(sentence, isDeadline) {
         ? DESTINATION.exec(after)?.[0]
         : null;
       const verb = /^ (?:starts|begins|ends|resumes|reopens|closes)\b/.exec(after)?.[0];
-      const purpose = /^(?:meeting|session|workshop|evening)$/i.test(name)
+      const purpose = /^(?:meeting|session|workshop|evening|visit|talk)$/i.test(name)
         ? PURPOSE.exec(after)?.[0]
         : null;
       const suffix = destination ?? purpose ?? (verb && !EVENT_ENDING.test(name) ? verb : '');

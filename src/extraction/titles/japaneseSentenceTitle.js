@@ -19,7 +19,7 @@ const pattern = compilePattern();
 const PARTICLE = 'について|として|にて|から|まで|より|ので|[はがにでともへ]';
 const WORD_OR_BOUNDARY = compilePattern('g')`
   「[^」]*」|『[^』]*』|${ja.KANA_WORDS}
-  |([、,\s\uE001:!]|を|です|ます|ました|(?<![${HIRAGANA}]|^)(?:${PARTICLE})|(?:${PARTICLE})(?![${HIRAGANA}])|(?<=[きりびみせ])[はがに]|[はがに](?=[ごお][^${HIRAGANA}])|のため)`;
+  |([、,\s\uE001:!]|を|[とに](?=な[りっ])|です|ます|ました|(?<![${HIRAGANA}]|^)(?:${PARTICLE})|(?:${PARTICLE})(?![${HIRAGANA}])|(?<=[きりびみせ])[はがに]|[はがに](?=[ごお][^${HIRAGANA}])|のため)`;
 const MODIFIER = pattern`^.*(?:[^${HIRAGANA}](?:する|した|される|れる|いる|う|く|ちに待った|しい|な)|ている|ていた|いただく|する)(?=[^${HIRAGANA}]|お)(?!会|式)`;
 const LEADING_WORDS =
   /^(?:の|[はもに](?![ぁ-ゖ])|いよいよ|また|なお|さて|そして|(?:今年度?|本年度?|毎年|恒例|次回|今回|来週|今週|今月|来月|[^の]*最後|[^の]*最初|初めて|はじめて|本校|本園|下|下記|別紙|同封|添付|次|予定)の|毎年|(?:下記|次|以下|標記|左記)の(?:とおり|通り|よう)|とおり)+/;
@@ -41,7 +41,7 @@ const STAGES = [
 }));
 const REQUEST = /ください|お願い|持たせ|持って/;
 const EVENT_PREDICATE = pattern`^${ja.EVENT_PREDICATES}`;
-const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時)?$|[てでしるたくい]$(?<!拾い|集い|つどい|払い)`;
+const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時|[枚本個名人回])?$|[てでしるたくい]$(?<!拾い|集い|つどい|払い)`;
 // Above a plain noun and below an event: 給食はありません is usually a note on another event.
 const NEGATED_SCORE = 2.5;
 const MAX_PHRASE_LENGTH = 16;
@@ -78,7 +78,10 @@ function trimPhrase(text) {
 function scoreObject(name, following) {
   if (/^は、?\uE001/.test(following)) return 2;
   if (!following.startsWith('を')) return following.startsWith('は') ? 0.5 : 0;
-  return REQUEST.test(following) || isKnownSupply(name) ? 0.5 : 1.5;
+  return (REQUEST.test(following) && !/^を、?(?:ご?提出|出し)/.test(following)) ||
+    isKnownSupply(name)
+    ? 0.5
+    : 1.5;
 }
 
 /** Joins "授業参観と懇談会" into one name, and turns "消防署を見学します" into 消防署見学. */

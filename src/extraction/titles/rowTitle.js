@@ -18,7 +18,7 @@ const WORDS_AFTER_TIME = pattern`^(?:頃|ごろ|から|より|まで|[~ ])*(?:\S
 const FILLER = pattern`
   ^(?:まで.*|から|より|[にはを] .*|解散|頃|予定|午前中?|午後|終日|同時刻|\d泊\d日|第?\d[回日]目?|午[前後]の部|(?:day|session) \d|雨天.*|小雨.*|[\d・~-]+(?:時間目|校時)|[A-Z○×△◎]|[ -@[-\x60{-~\u2010-\u3004\u3008-\u3020・ー]*|.|all day|${WEEKDAYS}|TB[ACD]|am|pm|on|by|from|and|(?:in|at) .*)$`;
 const TRAILING_WORDS =
-  /(?: (?:on|by|from|at|is|are)| (?:in|at) the [a-z ]+|まで|は|(?:の開催)?について|の(?:お知らせ|ご案内))$/;
+  /(?: (?:on|by|from|at|is|are|w\/[cb]|week (?:of|beginning|commencing))| (?:in|at) the [a-z ]+|まで|は|(?:の開催)?について|の(?:お知らせ|ご案内))$/;
 const CATEGORY = /^(?:学校|園|学年)?(?:予定|行事)$/;
 const SCHOOL_NAME = /^\w+(?: \w+)? (?:elementary|primary|academy)(?: school)?$/i;
 const DESCRIPTION_START =

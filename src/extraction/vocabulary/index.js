@@ -30,7 +30,7 @@ export const START_WORD = compileWords(jaGrammar.START_WORDS, enGrammar.START_WO
 
 export const EVENT_NAME = pattern`(?:[」』\s(・、【]|\d(?=\d?[:時年]|$)|$)(?<=${jaEvents.EVENT_NOUNS}[」』\s(・、【\d]?)|\b(?=[a-z])${enEvents.EVENT_NOUNS}s?\b`;
 export const DEADLINE_NAME = compileEnding`(?:${jaEvents.DEADLINE_NOUNS}|\b${enEvents.DEADLINE_NOUNS}s?)`;
-export const LESSON = pattern`^${jaEvents.SUBJECTS}$`;
+export const LESSON = pattern`^(?:${jaEvents.SUBJECTS}|${enEvents.SUBJECTS})$`;
 export const OVERNIGHT_EVENT =
   /泊|旅行|合宿|林間|臨海|キャンプ|移動教室|\b(?:camp|residential|overnight)\b/i;
 export const CLOSURE = /(?:お休み|休[業校園所]日?|代休|休日)$|\b(?:no school|closed)\b/i;

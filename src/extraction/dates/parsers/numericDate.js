@@ -56,10 +56,18 @@ function parseYearLast(match) {
   });
 }
 
+/** 8.29 is a date only beside a weekday or before an event's name, and "Friday 8.30" is a time. */
+function isDottedDate(match, text) {
+  if (match[5] || (match[1] && match[4].length === 1)) return true;
+  const rest = text.slice(getMatchEnd(match));
+  return (
+    match.index === 0 && /^\s[^年\d]/.test(rest) && containsJapanese(rest) && EVENT_NAME.test(rest)
+  );
+}
+
 function parseYearless(match, text) {
   const weekday = parseWeekday(match[1] ?? match[5] ?? match[6]);
-  // 8.29 is a date only beside a weekday, and "Friday 8.30" is a time.
-  if (match[3] === '.' && !match[5] && !(match[1] && match[4].length === 1)) return [];
+  if (match[3] === '.' && !isDottedDate(match, text)) return [];
   const isWeak = weekday === null && !hasDateContext(match, text);
   const [month, day] = [Number(match[2]), Number(match[4])];
   return createToken(match, { month, day, weekday, isWeak, isOrderAmbiguous: true });

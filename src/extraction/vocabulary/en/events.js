@@ -24,7 +24,7 @@ export const DEADLINE_NOUNS = anyOf`
 
 /** Precedes the name of an event in a sentence. */
 export const EVENT_VERBS = anyOf`
-  hold(?:ing)?|host(?:ing)?|hav(?:e|ing)|run(?:ning)?|celebrat(?:e|ing)|attend(?:ing)?|organi[sz](?:e|ed|ing)|arranged|planned|planning
+  hold(?:ing)?|host(?:ing)?|hav(?:e|ing)|run(?:ning)?|celebrat(?:e|ing)|attend(?:ing)?|organi[sz](?:e|ed|ing)|doing|starting|arranged|planned|planning
   join us for|invited? (?:you )?to|(?:take|taking) part in|participat(?:e|ing) in|date for|there will be|there is
 `;
 
@@ -34,7 +34,7 @@ export const EVENT_PREDICATES = anyOf`
 `;
 
 export const CLOSURE_PHRASES = anyOf`
-  no school|no classes|school (?:will be |is )?(?:closed|reopens|resumes)|early (?:dismissal|release|out)|we break up|re-?opens?(?= on)|we will be closed
+  no school|no classes|(?:school|cent(?:er|re)|nursery|preschool|kindergarten|club) (?:will be |is )?(?:closed|reopens|resumes)|early (?:dismissal|release|out)|we break up|(?:children|students|pupils) return|re-?opens?(?= on)|we will be closed
 `;
 export const TERM_PHRASES = anyOf`
   (?:first|last|final) day of \w+(?: \d)?|(?:half|1/2|minimum) day(?: of school)?|end of (?:the )?(?:term|year)(?: \d)?(?= (?:is|will|on))
@@ -45,6 +45,8 @@ export const NON_EVENT_NOUNS = anyOf`
   child(?:ren)?|students?|pupils?|parents?|carers?|famil(?:y|ies)|everyone|staff|teachers?|class(?:es)?|school|topic|date|time|deadline|cost
   (?:year|grade|room|class) \d\w*|reception|kindergarten|(?:(?:next|this|last|following|same|whole|all|first|that|each|big|special|great|fun|full) )?(?:day|week|morning|afternoon|evening|night|term|year|event|one)
 `;
+
+export const SUBJECTS = anyOf`art|music|P\.?E\.?|gym|library|computers?|maths?|reading|writing|science|spanish|french|STEM`;
 
 export const PLACE_NOUNS = anyOf`hall|gym|gymnasium|library|cafeteria|playground|field|oval|auditorium|classrooms?|church|room \d+|office|gate|park`;
 

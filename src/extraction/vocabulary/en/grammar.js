@@ -53,6 +53,7 @@ export const RAIN_WORDS = anyOf`
   rain (?:date|day)|(?:if|case of|event of) (?:\w+ ){0,3}(?:rains?|raining|weather|wet)|(?:reserve|back-?up|alternate) (?:date|day)
   wet weather|rained (?:off|out)|snow date
   in (?:the event|case) of
+  (?<=\()reserve
 `;
 
 export const DEADLINE_WORDS = anyOf`due|deadline|closing date|no later than|RSVP`;

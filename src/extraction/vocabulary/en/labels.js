@@ -10,7 +10,7 @@ export const LABELS = {
   `,
   deadline: anyOf`(?:\w+ )?deadline|due(?: date| by)?|closing date|RSVP(?: by)?|(?:return|reply|pay) by`,
   rainDate: anyOf`(?:rain|reserve|back-?up|wet weather) (?:date|day)`,
-  date: anyOf`when|dates?(?: (?:and|&) times?|/time)?|(?:event|trip|excursion|start) date|date of \w+|day`,
+  date: anyOf`when|dates?(?: (?:and|&) times?|/time)?|(?:event|trip|excursion|start) date|date of \w+`,
   time: anyOf`(?:start |meeting |arrival |departure )?times?|(?:depart(?:ure|s|ing)?|leave)(?: (?:from )?school)?|meet|arrive|leaving`,
   title: anyOf`events?|what|activity|re|subject|excursion|trip|(?:event|excursion|trip|activity) (?:name|title)|name of \w+`,
   other: anyOf`
@@ -51,6 +51,6 @@ export const MASTHEAD_WORDS = anyOf`
   \b(?:newsletter|bulletin|news|issue|issued|edition|volume|vol|posted|published|updated|sent|printed|revised|rev|week (?:of|ending|\d+)|^term \d(?= ?[-–,|]| *$))\b
 `;
 
-export const NOTICE_SUFFIXES = anyOf` (?:information|info|reminder|notice|update|letter|details|news|is coming|is here|is back)`;
+export const NOTICE_SUFFIXES = anyOf`(?: [-–:])?(?: final| important)? (?:information|info|reminders?|notice|update|letter|details|news|is coming|is here|is back)`;
 
 export const REPLY_SLIP_MARKERS = anyOf`cut here|tear off|detach|^reply slip|return the bottom`;

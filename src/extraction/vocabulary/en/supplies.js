@@ -14,9 +14,9 @@ export const SUPPLY_NOUNS = anyOf`
 
 /** Precedes the things to bring in a sentence. */
 export const BRING_VERBS = anyOf`
-  (?:needs?|have|has) to (?:bring|pack|have|take)|bring(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
+  (?:needs?|have|has) to (?:bring|pack|have|take)|brings?(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
   send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))? with|send(?: in| along)?
-  (?:will|'ll|all|also|children|students|pupils|child|they|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
+  (?:will|'ll|all|also|children|students|pupils|kids|child|student|they|you|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
   (?:sure|ensure)(?: that)? (?:your \w+|they|children|students) (?:has|have|brings?)|should have|(?<=should |must |and )carry|please provide|provide (?:your \w+|them) with
   (?:suggest|recommend|consider|be) (?:bringing|packing|sending)|(?:don't|do not) forget|remember
   (?<=\b(?:arrive|be at|be in|come|report)\b.{1,50})with(?= (?:an?|their|your) )
@@ -25,7 +25,7 @@ export const BRING_VERBS = anyOf`
 /** Ends the list of things to bring in a sentence. */
 export const LIST_TERMINATORS = anyOf`
   to (?!share)\w+|into|(?:that|all|the) day|on|by|for|from|so|as|because|since|if|when|which|that|but|in case|before|no later
-  with (?:them|you|their name|your child)|each (?:day|week|morning)|every|this|next|tomorrow|today|please|too|in (?:the|(?:an?|their|your) (?:\w+ ){0,2}(?:bag|backpack|envelope|container|folder))|at|and (?:wear|be|come|arrive|meet|join|enjoy|remember|make|we|you|they|will|should|do|don't|leave|label|dress)
+  with (?:them|you|their name|your child)|each (?:day|week|morning)|every|this|next|tomorrow|today|please|too|in (?:the|school|class|(?:an?|their|your) (?:\w+ ){0,2}(?:bag|backpack|envelope|container|folder))|at|and (?:wear|be|come|arrive|meet|join|enjoy|remember|make|we|you|they|will|should|do|don't|leave|label|dress)
 `;
 
 export const NEGATIONS = anyOf`not(?! forget)|no need|never|\w+n't(?! forget)|cannot|we will|we'll|school will`;
