@@ -1,4 +1,3 @@
-import { flatMap } from './flatMap';
 import { parseIsoDate } from './dates/calendar';
 import { createDateContext } from './dates/dateContext';
 import { resolvePageDates } from './dates/resolvePageDates';
@@ -10,6 +9,7 @@ import { mergeMentions } from './events/mergeMentions';
 import { assignRainDates } from './events/rainDates';
 import { readMentions } from './events/readMentions';
 import { addMentionsToSections, groupIntoSections } from './events/sections';
+import { flatMap } from './flatMap';
 import { assertInputSize } from './inputLimits';
 import { joinParagraphs } from './layout/paragraphs';
 import { readRows } from './layout/readRows';

@@ -25,7 +25,7 @@ function isOnlyMention({ statement, role }) {
 }
 
 function readOwnRowTitle({ text, statement: { label, isSentence } }) {
-  if (label && !['title', 'other'].includes(label.role) && !EVENT_NAME.test(text)) return null;
+  if (label && label.role !== 'title' && !EVENT_NAME.test(text)) return null;
   const isGlued = (isSentence || /^\uE001[^\s(]{18}/.test(text)) && !ROW_START.test(text);
   if (isGlued && (isSentence || GLUED_TITLE.test(text))) return GLUED_TITLE.exec(text)?.[1] ?? null;
   const title = readRowTitle(text);
@@ -91,9 +91,12 @@ function chooseSentenceTitle(mention) {
   );
 }
 
+function qualifyTitle(title, qualifier) {
+  return createTitle(`${title?.text ?? ''} ${qualifier}`.trim(), TITLE_SOURCE.context);
+}
+
 /** A deadline that borrows an event's name must not look like the event itself. */
-function qualifyDeadlineTitle(title, ownWords) {
-  if (ownWords) return createTitle(`${title?.text ?? ''} ${ownWords}`.trim(), TITLE_SOURCE.context);
+function qualifyDeadlineTitle(title) {
   if (
     !title ||
     !EVENT_NAME.test(title.text) ||
@@ -127,12 +130,13 @@ function chooseTitle(mention) {
   if (rowTitle && !isBareDeadline(rowTitle) && !isNoteUnderHeading(mention, rowTitle))
     return createTitle(rowTitle, TITLE_SOURCE.row);
   if (mention.role === 'deadline') {
-    return isSentence
-      ? qualifyDeadlineTitle(chooseSentenceTitle(mention))
-      : qualifyDeadlineTitle(findContextTitle(mention), rowTitle ?? label?.name);
+    if (isSentence) return qualifyDeadlineTitle(chooseSentenceTitle(mention));
+    const [title, ownWords] = [findContextTitle(mention), rowTitle ?? label?.name];
+    return ownWords ? qualifyTitle(title, ownWords) : qualifyDeadlineTitle(title);
   }
   if (isSentence) return chooseSentenceTitle(mention);
   if (!label) return chooseBareRowTitle(mention);
+  if (label.role === 'other') return qualifyTitle(findContextTitle(mention), label.name);
   return (
     findContextTitle(mention) ??
     createTitle(

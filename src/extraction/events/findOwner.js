@@ -131,6 +131,10 @@ export function findOwner(statement, titledEvents) {
   const owner =
     ((isSentence || marker === '※') && findEventInText(text, titledEvents)) ||
     (following?.statement.paragraph === paragraph && following) ||
+    (isSentence &&
+      !statement.startsParagraph &&
+      !preceding &&
+      findEventInText(statement.previous.text, titledEvents)) ||
     preceding ||
     following ||
     (section.title && findEventByName(section.title, titledEvents)) ||

@@ -1,5 +1,5 @@
-import { flatMap } from '../flatMap';
 import { isRelativeGroup } from '../dates/findDateGroups';
+import { flatMap } from '../flatMap';
 import { readSupplies } from '../supplies/readSupplies';
 import { hasUnclosedBracket } from '../text/brackets';
 import { findStartTime } from '../times/startTime';

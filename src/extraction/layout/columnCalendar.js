@@ -1,6 +1,6 @@
 // Month grids and weekly timetables: tables in which the days run from left to right.
-import { flatMap } from '../flatMap';
 import { parseWeekdayCell } from '../dates/names';
+import { flatMap } from '../flatMap';
 import { getHeaderRole } from '../text/labels';
 import { EVENT_NAME } from '../vocabulary';
 import { WEEKDAYS } from '../vocabulary/ja/grammar';

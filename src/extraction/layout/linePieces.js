@@ -1,5 +1,5 @@
-import { isKnownSupply } from '../supplies/splitSupplyList';
 import { flatMap } from '../flatMap';
+import { isKnownSupply } from '../supplies/splitSupplyList';
 import { isBareLabel, MAX_LABEL_LENGTH, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 import { BOILERPLATE, MASTHEAD_WORD, PLACE } from '../vocabulary';

@@ -1,7 +1,7 @@
 // Tables in which the days run from top to bottom.
-import { flatMap } from '../flatMap';
 import { parseMonthHeading } from '../dates/monthHeading';
 import { parseWeekdayCell } from '../dates/names';
+import { flatMap } from '../flatMap';
 import { getHeaderRole } from '../text/labels';
 import { findDateColumns } from './dateColumns';
 import {

@@ -1,6 +1,6 @@
-import { isSupplyList } from '../supplies/splitSupplyList';
 import { parseMonthHeading } from '../dates/monthHeading';
 import { parseWeekdayCell } from '../dates/names';
+import { isSupplyList } from '../supplies/splitSupplyList';
 import { getHeaderRole, parseLabel, splitMarker } from '../text/labels';
 import { isSentence } from '../text/sentences';
 import { findTimes } from '../times/findTimes';

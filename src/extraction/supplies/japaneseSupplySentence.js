@@ -1,13 +1,13 @@
 import { flatMap } from '../flatMap';
-import { EVENT_NOUNS } from '../vocabulary/ja/events';
 import { maskBrackets } from '../text/brackets';
 import { compilePattern, findMatches, getMatchEnd } from '../text/patterns';
+import { EVENT_NOUNS } from '../vocabulary/ja/events';
 import { BRING_ADVERBS, BRING_VERBS, NEGATIONS } from '../vocabulary/ja/supplies';
 import { isKnownSupply, splitSupplyList } from './splitSupplyList';
 
 const REQUEST = compilePattern(
   'g',
-)`(?:([をがもは])|の(?=ご?(?:用意|準備|持参))|(?=ご?持参))[、 ]?(?:${BRING_ADVERBS}[、 ]?)*(${BRING_VERBS})`;
+)`(?:([をがもは])|の(?=ご?(?:用意|準備|持参))|(?=ご?持参|必要$))[、 ]?(?:${BRING_ADVERBS}[、 ]?)*(${BRING_VERBS})`;
 const NEGATION = compilePattern()`^[^、]{0,8}${NEGATIONS}|^[^、]{0,8}(?:ました|いただき、)`;
 // "ビー玉を使います" names a supply when a request without an object follows it.
 const USE_VERB = '(?:を(?:使います|使用します|つかいます|使う|使用する)|が(?:いります|要ります))';

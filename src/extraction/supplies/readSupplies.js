@@ -1,6 +1,6 @@
 import { flatMap } from '../flatMap';
-import { maskTimes } from '../times/findTimes';
 import { containsJapanese, findMatches } from '../text/patterns';
+import { maskTimes } from '../times/findTimes';
 import { EVENT_NAME } from '../vocabulary';
 import { readEnglishSupplies } from './englishSupplySentence';
 import { readJapaneseSupplies } from './japaneseSupplySentence';

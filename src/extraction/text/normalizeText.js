@@ -21,6 +21,7 @@ const CHARACTER_RULES = [
   // Symbol fonts put their bullets in the private use area, which also holds this module's placeholders.
   [/[\uE000-\uF8FF]/g, '•'],
   [/ ?[|│] ?/g, '\t'],
+  [/(?<=\S) ?\[([^[\]]{1,20})\]$/g, '($1)'],
   [/ {2,}/g, ' '],
 ];
 
@@ -96,7 +97,10 @@ const ENGLISH_RULES = [
 // Each step's `hint` is a cheap test that lets most lines skip its rules.
 const UNICODE_STEPS = [{ hint: /[①-⒇❶-➉㊊-㊐]/, rules: MARKER_RULES }];
 const COMMON_STEPS = [
-  { hint: /[\u00AD\u200B-\u2060\uFEFF\uFE0F\uE000-\uF8FF〜∼−|│*]| {2}/, rules: CHARACTER_RULES },
+  {
+    hint: /[\u00AD\u200B-\u2060\uFEFF\uFE0F\uE000-\uF8FF〜∼−|│*]| {2}|\]$/,
+    rules: CHARACTER_RULES,
+  },
 ];
 const JAPANESE_STEPS = [
   { hint: /[^ -~] /, rules: SPACE_RULES },

@@ -1,6 +1,9 @@
+// Once a date or a time is parsed, later stages see the private-use character U+E001 in its place.
+// Patterns spell it \uE001. normalizeText removes it from input, so a page cannot contain it.
+
 export const KANJI = '一-鿿々〆';
 export const HIRAGANA = 'ぁ-ゖ';
-export const KATAKANA = 'ァ-ヺー';
+const KATAKANA = 'ァ-ヺー';
 export const JAPANESE = KANJI + HIRAGANA + KATAKANA;
 
 const JAPANESE_CHARACTER = new RegExp(`[${JAPANESE}]`);

@@ -1,8 +1,8 @@
-import { MONTHS } from '../vocabulary/en/grammar';
 import { balanceParentheses } from '../text/brackets';
 import { BULLETS } from '../text/labels';
 import { compilePattern, JAPANESE } from '../text/patterns';
 import { AUDIENCE, EVENT_NAME, GENERIC_HEADING, MASTHEAD_WORD, NOTICE_SUFFIX } from '../vocabulary';
+import { MONTHS } from '../vocabulary/en/grammar';
 
 const DECORATION = String.raw`[\s${BULLETS}※#【】〈〉《》≪≫<>[\]~:;,、。./!?=→@&–_-]|[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF]`;
 const EDGE_DECORATION = compilePattern(

@@ -41,7 +41,7 @@ const STAGES = [
 }));
 const REQUEST = /ください|お願い|持たせ|持って/;
 const EVENT_PREDICATE = pattern`^${ja.EVENT_PREDICATES}`;
-const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時|[枚本個名人回])?$|[てでしるたくい]$(?<!拾い|集い|つどい|払い)`;
+const NON_EVENT = pattern`(?:^|の)${ja.NON_EVENT_NOUNS}$|^[${HIRAGANA}]{1,2}$|^.$|^[\d~-]+(?:時間目|校時|[枚本個名人回])?$|[てでしるたくい]$(?<![出返渡]し|拾い|集い|つどい|払い)`;
 // Above a plain noun and below an event: 給食はありません is usually a note on another event.
 const NEGATED_SCORE = 2.5;
 const MAX_PHRASE_LENGTH = 16;

@@ -1,6 +1,6 @@
 import { flatMap } from '../../flatMap';
-import { EVENT_NAME } from '../../vocabulary';
 import { compilePattern, containsJapanese, findMatches, getMatchEnd } from '../../text/patterns';
+import { EVENT_NAME } from '../../vocabulary';
 import * as en from '../../vocabulary/en/grammar';
 import * as ja from '../../vocabulary/ja/grammar';
 import { ANY_WEEKDAY, parseEraYear, parseWeekday } from '../names';
@@ -22,7 +22,9 @@ const FRACTION_PREFIX = compilePattern(
 const FRACTION_SUFFIX = compilePattern(
   'i',
 )`^(?:${ja.FRACTION_SUFFIXES}| ${en.FRACTION_SUFFIXES}\b|[+=×÷])`;
-const DATE_PREFIX = compilePattern('i')`(?:^|\b${en.DATE_PREPOSITIONS} |[:\t,–-] ?|\.\.|・・)$`;
+const DATE_PREFIX = compilePattern(
+  'i',
+)`(?:^|\b${en.DATE_PREPOSITIONS} |\b${en.WEEKDAYS} \(|[:\t,–-] ?|\.\.|・・)$`;
 const DATE_SUFFIX = /^(?:\s?[~–-]|[にはの]|まで|から|より|締|〆|\t)/;
 const MAX_COMMON_DENOMINATOR = 8;
 

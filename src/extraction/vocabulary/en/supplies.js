@@ -15,7 +15,7 @@ export const SUPPLY_NOUNS = anyOf`
 /** Precedes the things to bring in a sentence. */
 export const BRING_VERBS = anyOf`
   (?:needs?|have|has) to (?:bring|pack|have|take)|brings?(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
-  send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))? with|send(?: in| along)?
+  send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))? with|send(?! your (?:child|student))(?: in| along)?
   (?:will|'ll|all|also|children|students|pupils|kids|child|student|they|you|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
   (?:sure|ensure)(?: that)? (?:your \w+|they|children|students) (?:has|have|brings?)|should have|(?<=should |must |and )carry|please provide|provide (?:your \w+|them) with
   (?:suggest|recommend|consider|be) (?:bringing|packing|sending)|(?:don't|do not) forget|remember

@@ -1,5 +1,5 @@
-import { AUDIENCES } from './events';
 import { anyOf } from '../../text/patterns';
+import { AUDIENCES } from './events';
 
 /** Labels of a notice's fields and headers of a table's columns, by the role of their value. */
 export const LABELS = {
