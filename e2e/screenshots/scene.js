@@ -36,7 +36,7 @@ export const scene = test.extend({
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
-        style: '[data-testid="dev-panel-handle"] { display: none }',
+        style: '[data-testid="dev-panel-handle"], .__expo_fast_refresh { display: none }',
       });
       expect.soft(await page.evaluate(findLayoutProblems), name).toEqual([]);
     });

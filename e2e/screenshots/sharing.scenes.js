@@ -96,6 +96,45 @@ scene('sync problems', async ({ page, t, language, capture }) => {
   await capture('calendar-no-account');
 });
 
+scene('sync failures on the server', async ({ page, t, language, capture }) => {
+  await openApp(page, { hasSampleFamily: true });
+  await openRoute(page, '/sharing');
+  const answerChanges = (respond) =>
+    page.route('**/v1/changes*', (route) =>
+      route.fulfill({
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        ...respond(route.request()),
+      }),
+    );
+
+  await answerChanges(() => ({ status: 500 }));
+  await page.evaluate(
+    (displayName) =>
+      globalThis.mottaDev.startSharing({
+        providerName: 'server',
+        displayName,
+        includesUpcoming: true,
+      }),
+    NAMES[language][0],
+  );
+  await closeSheet(page, t);
+  await getText(page, t('sync.titles.failed')).waitFor();
+  await capture('sharing-failed');
+
+  await answerChanges((request) => {
+    const refused = request
+      .postDataJSON()
+      ?.changes.map(({ type, id }) => ({ type, id, reason: 'recordLimit' }));
+    return { json: refused ? { refused } : { changes: [], cursor: '0', hasMore: false } };
+  });
+  await page.evaluate(() => globalThis.mottaDev.syncNow());
+  await capture('sharing-refused');
+
+  await answerChanges(() => ({ status: 401, json: { code: 'unknownToken' } }));
+  await getText(page, t('sync.titles.disconnected')).waitFor();
+  await capture('sharing-disconnected');
+});
+
 scene('joining', async ({ page, t, language, capture }) => {
   const [ownerName, memberName] = NAMES[language];
   const owner = createRemoteDevice(server.baseUrl);

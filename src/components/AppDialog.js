@@ -80,6 +80,7 @@ export default function AppDialog({
           </ScrollView>
           <View style={[styles.buttons, !isLargeText && styles.buttonRow]}>
             <Button
+              isDense
               variant="neutral"
               label={cancelLabel ?? t('common.cancel')}
               disabled={isBusy}
@@ -88,6 +89,7 @@ export default function AppDialog({
             />
             {onConfirm && (
               <Button
+                isDense
                 variant={isDestructive ? 'danger' : 'solid'}
                 label={confirmLabel}
                 isBusy={isBusy}
