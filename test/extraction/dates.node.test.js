@@ -58,6 +58,7 @@ describe('a printed date', () => {
     'Thursday 20 th May Book Fair',
     'Book Fair on May 20',
     'Thu 20.5 Book Fair',
+    'Thu20/5 Book Fair',
   ])('is read in English from %s', (text) => {
     expect(summarizeText(text)).toBe('05-20 Book Fair');
   });

@@ -21,8 +21,7 @@ const WARNING_CONFIDENCES = {
   farFutureDate: 0.4,
   titleMissing: 0.45,
 };
-const BASE_CONFIDENCE = 0.7;
-const EVIDENCE_CONFIDENCE = 0.1;
+const CONFIDENCES_BY_EVIDENCE_COUNT = [0.7, 0.8, 0.9, 1];
 
 /** An untitled day of a timetable, or an untitled deadline, is still about its supplies. */
 function getTitle({ title, isTableRow, role, supplies }, language) {
@@ -41,9 +40,7 @@ function getWarning({ date, warning, isYearPrinted }, title, referenceDate) {
 
 function scoreConfidence({ time, supplies, isConfirmed }, title) {
   const evidence = [isConfirmed, EVENT_NAME.test(title), time !== null || supplies.length > 0];
-  return Number(
-    (BASE_CONFIDENCE + EVIDENCE_CONFIDENCE * evidence.filter(Boolean).length).toFixed(2),
-  );
+  return CONFIDENCES_BY_EVIDENCE_COUNT[evidence.filter(Boolean).length];
 }
 
 /** Lower is more useful: upcoming before past, and events before rain dates and holidays. */

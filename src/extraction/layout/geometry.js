@@ -29,7 +29,7 @@ export function isOnSameRow(first, second) {
 }
 
 export function getMedian(values) {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+  return Float64Array.from(values).sort()[Math.floor(values.length / 2)];
 }
 
 export function findNearest(items, getDistance) {

@@ -51,7 +51,7 @@ function createRegion(boxes, firstIndex, end, x) {
     start < end - 1 &&
     boxes[start].left >= x &&
     boxes[start].bottom <= boxes[start + 1].top &&
-    isPageHeader(boxes[start])
+    (isPageHeader(boxes[start]) || (boxes[start + 1].rows && boxes[start + 1].left < x))
   )
     start += 1;
   const left = boxes.slice(start, end).filter((box) => box.left < x);

@@ -86,8 +86,7 @@ const SPLITTERS = [splitRunOnRows, splitLongText, splitAtLabels, splitDatedLabel
 
 /** Splits a paragraph into its sentences, rows and labelled values. */
 export function splitParagraph(text) {
-  return SPLITTERS.reduce(
-    (parts, split) => flatMap(parts, split),
-    splitOutsideBrackets(text, SENTENCE_BOUNDARY),
-  );
+  const sentences = splitOutsideBrackets(text, SENTENCE_BOUNDARY);
+  if (text.length < MIN_RUN_ON_LENGTH && !LABEL_HINT.test(text)) return sentences;
+  return SPLITTERS.reduce((parts, split) => flatMap(parts, split), sentences);
 }

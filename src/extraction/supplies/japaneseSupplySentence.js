@@ -18,6 +18,7 @@ const IF_OWNED =
   /が(?:ある|あれば|ありましたら)(?:方は|人は|場合は)?、?(?=お持ち|持た|持っ|ご持参)/;
 const USE = compilePattern()`(?:${USE_VERB}|を(?:配りました|配[付布]しました|持ち帰りま(?:す|した)|集めて(?:い|おり)ます))$`;
 const BARE_REQUEST = compilePattern()`^(?:${OBJECTLESS_REQUEST}|[^を]*(?:持たせて|お持ち(?!帰)|ご持参))`;
+const REQUEST_WORD = compilePattern()`${BRING_VERBS}|${USE.source}|持ち物|もちもの|(?:もの|物)は`;
 const DEFINITION =
   /(?:持ち物|もちもの|持って[く来]る(?:もの|物)|(?:用意|準備)する(?:もの|物)|必要な(?:もの|物))は、?(.+?)(?:です|になります|となります|$)/;
 const CLAUSE_END = compilePattern('g')`
@@ -37,6 +38,7 @@ function readItemsBefore(text, maskedText, start, end) {
 
 /** Reads the things that a sentence asks for. In `sentence`, U+E001 stands for each date. */
 export function readJapaneseSupplies(sentence, nextSentence) {
+  if (!REQUEST_WORD.test(sentence)) return [];
   const text = sentence
     .replace(USE_WITH_REQUEST, 'を持たせて')
     .replace(PREPARATION, 'を')

@@ -1,4 +1,3 @@
-import { flatMap } from '../flatMap';
 import {
   balanceParentheses,
   maskBrackets,
@@ -17,6 +16,8 @@ const SEPARATOR = pattern`[、;\t${BULLETS}]|,(?!\d{3})|(?<!\d)/(?!\d)|(?:^| )- 
 const JAPANESE_CONJUNCTION = pattern`
   (?<=[^${HIRAGANA}\s]) ?と(?![うきしもこ]|な[っりる]|い[うっ])|(?<=[${HIRAGANA}])と ?(?=[^${HIRAGANA}]|お)|(?<=${SUPPLY_NOUNS})と(?=${SUPPLY_NOUNS})|(?<=[^${HIRAGANA}\s])や(?=\S{2})|及び|および|に加えて?|のほかに?`;
 const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
+const CONJUNCTION_HINT = /[とや及加 ]|および|のほか/;
+const ITEM_CHARACTER = /[^\s\d()~:×–ー-]|[$£]\d/;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
   /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
@@ -55,27 +56,32 @@ function cleanItem(item) {
     .replace(/^「(.*)」$/, '$1');
 }
 
+function splitAtConjunctions(text) {
+  if (!CONJUNCTION_HINT.test(text)) return [text];
+  return splitOutsideBrackets(
+    text,
+    containsJapanese(text) ? JAPANESE_CONJUNCTION : ENGLISH_CONJUNCTION,
+  );
+}
+
+function isItem(text) {
+  return (
+    ITEM_CHARACTER.test(removeParentheses(text)) &&
+    !EMPTY_VALUE.test(text) &&
+    !TIME_OR_HEADER.test(text)
+  );
+}
+
 /** Splits a list into its items. Bracketed text stays whole, and negated items are left out. */
 export function splitSupplyList(text) {
   const parts = splitOutsideBrackets(text.replace(/ ?です$/, ''), SEPARATOR);
-  return flatMap(
-    flatMap(
-      parts.filter((part) => !NEGATED_ITEM.test(maskBrackets(part)) && !isSentence(part)),
-      (part) =>
-        splitOutsideBrackets(
-          part,
-          containsJapanese(part) ? JAPANESE_CONJUNCTION : ENGLISH_CONJUNCTION,
-        ),
-    ),
-    (part) => splitAtSpaces(part, parts.length > 1),
-  )
-    .map(cleanItem)
-    .filter(
-      (item) =>
-        /[^\s\d()~:×–ー-]|[$£]\d/.test(removeParentheses(item)) &&
-        !EMPTY_VALUE.test(item) &&
-        !TIME_OR_HEADER.test(item),
-    );
+  const items = [];
+  for (const part of parts) {
+    if (NEGATED_ITEM.test(maskBrackets(part)) || isSentence(part)) continue;
+    for (const phrase of splitAtConjunctions(part))
+      items.push(...splitAtSpaces(phrase, parts.length > 1));
+  }
+  return items.map(cleanItem).filter(isItem);
 }
 
 /** Whether at least half the items of an unlabelled `text` are known things to bring. */

@@ -14,9 +14,11 @@ export function maskBrackets(text) {
 
 /** Splits `text` at each match of `separator`, a global pattern, that is outside brackets. */
 export function splitOutsideBrackets(text, separator) {
+  const matches = findMatches(separator, maskBrackets(text));
   const parts = [];
   let start = 0;
-  for (const match of [...findMatches(separator, maskBrackets(text)), null]) {
+  for (let index = 0; index <= matches.length; index += 1) {
+    const match = matches[index];
     const part = text.slice(start, match?.index).trim();
     if (part) parts.push(part);
     if (match) start = getMatchEnd(match);

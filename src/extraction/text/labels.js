@@ -64,6 +64,7 @@ export function getMarkerKind(marker) {
 
 /** Returns `{ role, name, value }` when `text` starts with a label such as 日時 or "When:". */
 export function parseLabel(text) {
+  if (/^[\d※・]/.test(text)) return null;
   const match = LEADING_LABEL.exec(text);
   if (!match) return null;
   const name = match[1] ?? match[2] ?? match[3] ?? match[4];

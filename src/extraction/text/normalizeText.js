@@ -1,4 +1,5 @@
 import { SPACED_LABELS } from '../vocabulary/ja/labels';
+import { MISREADINGS } from '../vocabulary/ja/misreadings';
 import { KANJI_NUMERAL_HINT, KANJI_NUMERAL_RULES } from './kanjiNumerals';
 import { compilePattern, containsJapanese, JAPANESE, KANJI } from './patterns';
 
@@ -57,8 +58,11 @@ const LOOKALIKE_RULES = [
   [compilePattern('g')`(?<![ァ-ヺぁ-ゖ\d)])ー(?=[${KANJI}])`, '一'],
   [/(?<=\d)[Oo〇](?=[\d月日時分:])|(?<=\d:\d?)[Oo]/g, '0'],
   [/(?<![A-Za-z])[lI](?=\d? ?[月日時]|\d[:/(])|(?<=[\d月])[lI](?=[\d月日(])/g, '1'],
-  [/(?<=[\d日)])[ー一](?=\d{1,2}[日月/:時(])/g, '~'],
+  [/(?<=[\d日)])[ー一](?=\d{1,2}[日月/:時(])|(?<=:\d\d|\d時)[ー一]$/g, '~'],
 ];
+
+const MISREADING_RULES = Object.entries(MISREADINGS).map(([word, pattern]) => [pattern, word]);
+const MISREADING_HINT = new RegExp(MISREADING_RULES.map(([pattern]) => pattern.source).join('|'));
 
 const KANA_DATE_RULES = [
   [
@@ -89,6 +93,7 @@ const WEEKDAY_RULES = [
 ];
 
 const ENGLISH_RULES = [
+  [/\b(Mon|Tue|Wed|Thu|Fri|Sat|Sun)(?=[l\d]\d?\/)/g, '$1 '],
   [/(?<=\d) (?=(?:st|nd|rd|th)\b)/g, ''],
   [/(?<=\b\d)O(?=\b|th|:)|(?<=\d[:.]\d?)O(?=[O\d\s]|[ap]m|$)|(?<=\d[:.]O)O/g, '0'],
   [/\b[lI](?=\d(?:\b|th))|(?<=\b\d)l(?=\b|st|th)/g, '1'],
@@ -105,12 +110,16 @@ const COMMON_STEPS = [
 const JAPANESE_STEPS = [
   { hint: /[^ -~] /, rules: SPACE_RULES },
   { hint: /[曰一ーOo〇lI-]/, rules: LOOKALIKE_RULES },
+  { hint: MISREADING_HINT, rules: MISREADING_RULES },
   { hint: KANJI_NUMERAL_HINT, rules: KANJI_NUMERAL_RULES },
   { hint: /\d ?(?:がつ|にち)|\([ぁ-ゖ]{1,5}\)/, rules: KANA_DATE_RULES },
   { hint: /\d | \d/, rules: DATE_SPACE_RULES },
   { hint: /\d[ 日([〈<【{]*[日月火水木金土]/, rules: WEEKDAY_RULES },
 ];
-const ENGLISH_STEPS = [{ hint: /\d(?: [snrt]|[:.]?[Ol])|[lI]\d/, rules: ENGLISH_RULES }];
+const ENGLISH_STEPS = [{ hint: /\d(?: [snrt]|[:.]?[Ol])|[a-zI]\d/, rules: ENGLISH_RULES }];
+
+// Most cells of a table are a number, a time or a word that no rule changes.
+const PLAIN_CELL = /^(?:[\d:]+|[丁-曯曱-鿿ぁ-ゖ]+)$(?<![二三四五六七八九十][月日時].*)/;
 
 function applySteps(text, steps) {
   let result = text;
@@ -123,6 +132,7 @@ function applySteps(text, steps) {
 
 /** Returns one line in the single spelling that parsers expect. A tab separates cells. */
 export function normalizeText(rawText) {
+  if (PLAIN_CELL.test(rawText) && !MISREADING_HINT.test(rawText)) return rawText;
   const text = applySteps(
     applySteps(rawText, UNICODE_STEPS).normalize('NFKC'),
     COMMON_STEPS,

@@ -64,7 +64,8 @@ export function findTimes(text) {
     const lacksContext =
       time.needsContext &&
       !rangeEnd &&
-      !/(?:\b(?:at|from|by)|@) ?$/i.test(text.slice(0, time.start));
+      !/(?:\b(?:at|from|by)|@) ?$/i.test(text.slice(0, time.start)) &&
+      text[time.end] !== '~';
     if (time.hour > 23 || time.minute > 59 || lacksContext) continue;
     times.push({
       start: time.start,

@@ -3,10 +3,12 @@ import { removeParentheses } from '../text/brackets';
 
 /** The share of its character sequences that the shorter title must have in common with the longer. */
 export const MIN_SIMILARITY = { sameEvent: 0.7, reference: 0.6 };
+const FOLDED_TITLE = /^[一-鿿ぁ-ねは-ん\d]+$/;
 const MIN_KEY_LENGTH = 2;
 
 /** Returns the form of a title in which titles are compared. */
 export function createTitleKey(title) {
+  if (FOLDED_TITLE.test(title)) return title;
   return foldText(
     removeParentheses(title)
       .replace(/\byear (?=\d)/gi, 'y')
