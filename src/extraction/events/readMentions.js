@@ -2,6 +2,7 @@ import { isRelativeGroup } from '../dates/findDateGroups';
 import { flatMap } from '../flatMap';
 import { readSupplies } from '../supplies/readSupplies';
 import { hasUnclosedBracket } from '../text/brackets';
+import { findMatches } from '../text/patterns';
 import { findStartTime } from '../times/startTime';
 import { getMentionRole } from './mentionRole';
 import { isReport } from './reports';
@@ -30,7 +31,7 @@ function findBoundary(gap, statement, hasTitlesFirst) {
   if (statement.isSentence && gap.startsWith(')')) return 1;
   if (hasUnclosedBracket(gap)) return gap.lastIndexOf('(');
   if (statement.isSentence) {
-    const boundaries = [...gap.matchAll(CLAUSE_BOUNDARY)].filter(({ index }) => index > 2);
+    const boundaries = findMatches(CLAUSE_BOUNDARY, gap).filter(({ index }) => index > 2);
     return boundaries[0]?.index ?? (hasTitlesFirst ? 0 : gap.length);
   }
   const cueIndex = gap.search(/雨天|予備日|\brain date|(?:,| and| &|、) ?$/i);

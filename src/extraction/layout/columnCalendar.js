@@ -14,10 +14,12 @@ import {
   takeBodyRows,
 } from './dayGrid';
 import { assignLinesToAnchors, getBoundingBox, getMedian, groupIntoRows } from './geometry';
+import { concatenateLines } from './paragraphs';
 import { createHeaderRow, createImpliedLine, createTableRows } from './tableRow';
 
 const MAX_DAY = 31;
 const DAYS_PER_WEEK = 7;
+const MAX_LABEL_LINE_COUNT = 4;
 const MAX_GRID_ROW_COUNT = 80;
 
 /** Reads a row of days as a week, filling in the numbers that OCR missed. Returns null for other rows. */
@@ -62,16 +64,31 @@ function splitIntoWeeks(bodyRows, grid) {
   return [{ dates: Array.from({ length: grid.columnCount }, findHeader), lines: bodyRows.flat() }];
 }
 
-/** Joins the wrapped lines of each row label, such as "Special" above "events". */
+function joinTexts(lines) {
+  return lines.map(({ text }) => text).reduce(concatenateLines);
+}
+
+function countLabelLines(labelLines, start) {
+  for (let count = MAX_LABEL_LINE_COUNT; count > 1; count -= 1) {
+    const lines = labelLines.slice(start, start + count);
+    const isWrappedLabel =
+      lines.length === count &&
+      lines.every(({ text }) => !getHeaderRole(text)) &&
+      getHeaderRole(joinTexts(lines));
+    if (isWrappedLabel) return count;
+  }
+  return /^[a-z]/.test(labelLines[start + 1]?.text ?? '') ? 2 : 1;
+}
+
+/** Joins the wrapped lines of each row label, such as "Special" above "events", or 持, ち and 物. */
 function readRowLabels(labelLines) {
   const labels = [];
-  for (const line of labelLines) {
-    const previous = labels.at(-1);
-    if (previous && /^[a-z]/.test(line.text))
-      Object.assign(previous, { text: `${previous.text} ${line.text}`, bottom: line.bottom });
-    else labels.push({ ...line });
+  for (let index = 0; index < labelLines.length;) {
+    const lines = labelLines.slice(index, index + countLabelLines(labelLines, index));
+    labels.push({ ...getBoundingBox(lines), role: getHeaderRole(joinTexts(lines)) });
+    index += lines.length;
   }
-  return labels.map((label) => ({ ...label, role: getHeaderRole(label.text) }));
+  return labels;
 }
 
 function getCellRole({ role }, cellLines, labels) {

@@ -18,7 +18,7 @@ const SENTENCE_START = compilePattern()`^${SENTENCE_OPENERS} [a-z]`;
 const SENTENCE_END = compileEnding`(?:[。!?♪:]|(?<!\b${MONTHS}|\b${WEEKDAYS})\.|ます|ください|です)[)」"]?`;
 // No line ends like this, or starts like that, unless it is wrapped.
 const OPEN_END = compileEnding`
-  (?:[、,]|.{11}(?:[~&](?<![時分\d]~)|\d月|\d{4}年|[和成]\d+年|\b(?:${FUNCTION_WORDS}|${WEEKDAYS})|[^ぁ-ゖ][をがはにので]|までに))`;
+  (?:[、,]|.{11}(?:[~&・](?<![時分\d]~)|\d月|\d{4}年|[和成]\d+年|\b(?:${FUNCTION_WORDS}|${WEEKDAYS})|[^ぁ-ゖ][をがはにので]|までに))`;
 const DEPENDENT_START = compilePattern()`
   ^(?:[、。ーっゃゅょァィゥェォッャュョん)」を]|\([日月火水木金土]\)|[日月](?:\((?!曜)|\d)|まで|[ぁ-ゖ]{1,2}。|[にはがので][、一-鿿])`;
 const LOWERCASE_WORD = /^[a-z]+(?![\w.]*@|\.\w)\b/;

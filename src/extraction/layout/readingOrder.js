@@ -5,6 +5,7 @@ import { BOILERPLATE, MASTHEAD_WORD } from '../vocabulary';
 import { getBoundingBox, getWidth, groupIntoRows } from './geometry';
 
 const GUTTER_OFFSET_RATIO = 0.4;
+const MAX_HEADER_LINE_COUNT = 2;
 const TITLE_SIZE_RATIO = 1.4;
 const MIN_HEADING_GAP_RATIO = 0.3;
 // These two keep the cost linear on input that is not a real page.
@@ -56,7 +57,8 @@ function createRegion(boxes, firstIndex, end, x) {
     start += 1;
   const left = boxes.slice(start, end).filter((box) => box.left < x);
   const right = boxes.slice(start, end).filter((box) => box.left >= x);
-  if (left.length === 0 || right.length === 0) return null;
+  if (left.length === 0 || (right.every(isPageHeader) && right.length <= MAX_HEADER_LINE_COUNT))
+    return null;
   const [leftBounds, rightBounds] = [getBoundingBox(left), getBoundingBox(right)];
   if (leftBounds.bottom <= rightBounds.top || rightBounds.bottom <= leftBounds.top) return null;
   return { start, end, left, right, score: Math.min(sumWidths(left), sumWidths(right)) };

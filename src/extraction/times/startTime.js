@@ -8,6 +8,7 @@ export const TIME_RANK = { end: 0, reception: 1, plain: 2, start: 3, meeting: 4 
 const CLAUSE_BOUNDARY = /[、,;。()/\t]| and | but /;
 const UNTIL = /^(?:頃|ごろ)?まで/;
 const ARRIVE_BY = /^(?:頃|ごろ)?までに.{0,10}(?:集|登|来|お越)/;
+const ARRIVAL_WORD = /集合|登[校園]/;
 // How far from a time its cue word may be.
 const LEADING_CUE_LENGTH = 30;
 const TRAILING_CUE_LENGTHS = { ja: 18, en: 11 };
@@ -27,7 +28,8 @@ function rankTime({ isRange }, clausesBefore, clausesAfter, { isCueFirst, isFirs
     0,
     TRAILING_CUE_LENGTHS[containsJapanese(clausesAfter[0]) ? 'ja' : 'en'],
   );
-  if (ARRIVE_BY.test(after)) return TIME_RANK.meeting;
+  if (ARRIVE_BY.test(after) || (UNTIL.test(after) && ARRIVAL_WORD.test(before)))
+    return TIME_RANK.meeting;
   if ((!isRange && UNTIL.test(after)) || before.endsWith('~')) return TIME_RANK.end;
   // A cue between two times belongs to only one of them.
   const ownsBefore = isCueFirst || isFirst || clausesBefore.length > 1;

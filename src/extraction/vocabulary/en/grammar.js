@@ -72,7 +72,7 @@ export const FRACTION_SUFFIXES = anyOf`of|cups?|tsp|tbsp|inch(?:es)?|miles?|hour
 /** Precedes a number that counts something other than a day. */
 export const NUMBERED_NOUNS = anyOf`years?|yrs?|grades?|class|room|term|week|issue|no\.?|number|edition|volume|stage|page`;
 
-export const MEETING_WORDS = anyOf`meet|meeting at|arrive|arrival|assemble|gather|be (?:in|at)|is in`;
+export const MEETING_WORDS = anyOf`meet|meeting at|arrive|arrival|call time|assemble|gather|be (?:in|at)|is in`;
 export const START_WORDS = anyOf`starts?|starting|begins?|beginning|commenc\w+|leaves?|leaving|depart\w*|kicks? off|runs?|held|takes? place|join us`;
 export const RECEPTION_WORDS = anyOf`(?:doors|gates) (?:will )?open|registration|check-in|sign-in|drop[- ]off`;
 export const END_WORDS = anyOf`

@@ -11,7 +11,7 @@ export const LABELS = {
   deadline: anyOf`(?:\w+ )?deadline|due(?: date| by)?|closing date|RSVP(?: by)?|(?:return|reply|pay) by`,
   rainDate: anyOf`(?:rain|reserve|back-?up|wet weather) (?:date|day)`,
   date: anyOf`when|dates?(?: (?:and|&) times?|/time)?|(?:event|trip|excursion|start) date|date of \w+`,
-  time: anyOf`(?:start |meeting |arrival |departure )?times?|(?:depart(?:ure|s|ing)?|leave)(?: (?:from )?school)?|meet|arrive|leaving`,
+  time: anyOf`(?:start |call |meeting |arrival |departure )?times?|(?:depart(?:ure|s|ing)?|leave)(?: (?:from )?school)?|meet|arrive|leaving`,
   title: anyOf`events?|what|activity|re|subject|excursion|trip|(?:event|excursion|trip|activity) (?:name|title)|name of \w+`,
   other: anyOf`
     where|venue|location|place|destination|who|cost(?: per \w+)?|price|fee|tickets|wear|what to wear|dress(?: code)?|uniform
