@@ -4,7 +4,7 @@ import { isNewerVersion } from '../../src/sync/mergeRule';
 const ERROR_CODE_BY_MODE = { noAccount: 'noAccount', offline: 'offline', refused: 'forbidden' };
 const INVITATION_URL_PREFIX = 'https://www.icloud.com/share/';
 
-export const FAKE_SHARING_MODES = ['ok', 'noAccount', 'slow', 'offline', 'refused'];
+const FAKE_SHARING_MODES = ['ok', 'noAccount', 'slow', 'offline', 'refused'];
 
 // Devices must not share object references, as they would not over a network.
 const cloneJson = (value) => JSON.parse(JSON.stringify(value));

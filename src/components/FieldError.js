@@ -1,17 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { spacing } from '../styles/theme';
 import AppText from './AppText';
 
 export default function FieldError({ message }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <AppText
-      role="alert"
-      aria-live="assertive"
-      variant="label"
-      color="error"
-      style={styles.message}
-    >
+    <AppText role="alert" variant="label" color="error" style={styles.message}>
       {message}
     </AppText>
   );

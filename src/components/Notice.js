@@ -10,9 +10,12 @@ import Touchable from './Touchable';
 export default function Notice({ icon = 'alert-circle-outline', message, actionLabel, onAction }) {
   const { colors } = useTheme();
   return (
-    <View style={[commonStyles.row, styles.notice, { backgroundColor: colors.warningTint }]}>
+    <View
+      aria-live="polite"
+      style={[commonStyles.row, styles.notice, { backgroundColor: colors.warningTint }]}
+    >
       <Icon name={icon} size={20} color="warning" />
-      <AppText aria-live="polite" variant="caption" color="warning" style={styles.message}>
+      <AppText variant="caption" color="warning" style={styles.message}>
         {message}
       </AppText>
       {actionLabel ? (

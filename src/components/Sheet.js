@@ -46,7 +46,11 @@ export default function Sheet({
 
   return (
     <Portal>
-      <View aria-modal style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      <View
+        accessibilityViewIsModal
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onClose}
+      >
         <BottomSheet
           enablePanDownToClose
           enableContentPanningGesture={isContentDraggable}

@@ -64,7 +64,7 @@ export const CONFETTI_COLORS = ['#FFCB47', '#FBE7F3'];
  * In assignment order. A child stores `light.base`. `base` is for dots, rings and checkboxes;
  * only `text` has enough contrast for text.
  */
-export const CHILD_PALETTES = [
+const CHILD_PALETTES = [
   {
     name: 'cyan',
     light: { base: '#0894B8', tint: '#E2F4FA', text: '#06657F' },

@@ -5,7 +5,7 @@ import { countCharacters, foldText, toSingleLine } from '../utils/text';
 /** The id of a family member's child who is not registered on this phone. */
 export const REMOTE_CHILD_ID = 'remote';
 
-export function findChildByName(children, name) {
+function findChildByName(children, name) {
   const foldedName = foldText(name);
   return children.find((child) => foldText(child.name) === foldedName);
 }

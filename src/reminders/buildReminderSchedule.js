@@ -3,7 +3,7 @@ import { formatList, formatTime } from '../i18n/format';
 import { addDays, getLocalInstant } from '../utils/dates';
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 function getOccurrences(entry, settings) {
   const { dueDate } = entry.event;

@@ -1,6 +1,6 @@
 const JAPANESE_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   japanese: { regular: 'MPLUSRounded1c_400Regular', bold: 'MPLUSRounded1c_700Bold' },
   latin: { regular: 'Nunito_400Regular', bold: 'Nunito_700Bold' },
 };

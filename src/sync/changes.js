@@ -5,7 +5,7 @@ import { createUpdatedAt } from './mergeRule';
  * The `deletedAt` of a tombstone for a record that was unshared, not deleted. Such a tombstone
  * removes only the copies that were received.
  */
-export const NEVER_DELETED = new Date(0).toISOString();
+const NEVER_DELETED = new Date(0).toISOString();
 
 export function isUnshareTombstone(change) {
   return change.deletedAt === NEVER_DELETED;

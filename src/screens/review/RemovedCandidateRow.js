@@ -13,14 +13,11 @@ export default function RemovedCandidateRow({ candidate: { id, draft } }) {
   const dispatch = useDispatch();
   const { colors } = useTheme();
   return (
-    <View style={[commonStyles.row, styles.row, { borderColor: colors.textDisabled }]}>
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color="textSecondary"
-        numberOfLines={2}
-        style={commonStyles.fill}
-      >
+    <View
+      aria-live="polite"
+      style={[commonStyles.row, styles.row, { borderColor: colors.textDisabled }]}
+    >
+      <AppText variant="caption" color="textSecondary" numberOfLines={2} style={commonStyles.fill}>
         {t('common.deleted', { name: draft.title })}
       </AppText>
       <Button

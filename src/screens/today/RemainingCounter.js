@@ -11,13 +11,8 @@ export default function RemainingCounter() {
   const remainingCount = useSelector(selectRemainingCount);
   if (remainingCount === 0) return null;
   return (
-    <Card style={styles.pill}>
-      <AppText
-        aria-live="polite"
-        variant="label"
-        color="primary"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
+    <Card aria-live="polite" style={styles.pill}>
+      <AppText variant="label" color="primary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t('event.remaining', { remainingCount })}
       </AppText>
     </Card>

@@ -3,8 +3,6 @@ import { getEventChild } from '../../domain/children';
 import { compareStrings, findById, groupBy } from '../../utils/collections';
 import { selectChildren } from './childSelectors';
 
-const NO_EVENTS = [];
-
 // Within a day, timed events come first.
 const compareEvents = (first, second) =>
   compareStrings(first.dueDate, second.dueDate) ||
@@ -22,8 +20,6 @@ export const selectEvents = createSelector([(state) => state.events], (eventsByI
 export const selectEventsByDate = createSelector([selectEvents], (events) =>
   groupBy(events, (event) => event.dueDate),
 );
-
-export const selectEventsOn = (state, date) => selectEventsByDate(state).get(date) ?? NO_EVENTS;
 
 /** The events due on or after `date`, in chronological order. */
 export const selectEventsFrom = createSelector([selectEvents, (_, date) => date], (events, date) =>
