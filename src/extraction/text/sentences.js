@@ -13,7 +13,7 @@ const LOWERCASE_WORDS = /(?: [a-z]+\b.*?){3}/;
 
 export const SENTENCE_BOUNDARY = compilePattern('g')`
   。|(?<=[すねよういんたか])[!?]{1,5}(?![」』)])|(?!^)※(?!\d[、,・]|\d$)
-  |(?=[.!?])(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.|^\d{1,2})[.!?]{1,5}"?\s+(?=\*?["A-Z])`;
+  |(?=[.!?])(?<!\b${en.ABBREVIATIONS}|\b[A-Z]|\.\.)(?<!^\d{1,2})[.!?]{1,5}"?\s+(?=\*?["A-Z])`;
 
 export function countWords(text) {
   let wordCount = 1;
