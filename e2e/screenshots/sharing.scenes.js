@@ -49,13 +49,12 @@ scene('inviting through the server', async ({ page, t, language, capture }) => {
   await capture('sharing-invitation');
 
   await createRemoteDevice(server.baseUrl).acceptInvite({ code }, { displayName: memberName });
-  await closeSheet(page, t);
+  await getText(page, t('invitation.title')).waitFor({ state: 'hidden' });
   await press(page, t('sharing.invite'));
   await createRemoteDevice(server.baseUrl).acceptInvite(
     { code: await readInvitationCode(page) },
     { displayName: ''.padEnd(MAX_DISPLAY_NAME_LENGTH, longName) },
   );
-  await closeSheet(page, t);
   await getText(page, t('members.count', { count: 3 })).waitFor();
   await capture('sharing-members');
   await press(page, t('members.removeLabel', { name: memberName }));
@@ -89,7 +88,7 @@ scene('sync problems', async ({ page, t, language, capture }) => {
   await capture('sharing-no-account');
   await press(page, t('stopSharing.owner.button'));
   await capture('sharing-stop');
-  await press(page, t('stopSharing.owner.action'));
+  await press(page.getByRole('dialog'), t('stopSharing.owner.action'));
   await capture('sharing-stop-unreachable');
   await press(page, t('common.cancel'));
   await press(page, t('common.back'));

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { commonStyles } from '../styles/commonStyles';
 import { spacing } from '../styles/theme';
 import AppText from './AppText';
@@ -22,10 +23,13 @@ export default function ListRow({
   children,
   ...touchableProps
 }) {
+  // With large text, trailing controls move to a second line instead of squeezing the title.
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
       {icon ? <IconTile name={icon} isDestructive={isDestructive} /> : leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
         <AppText variant="strong" color={isDestructive ? 'error' : 'text'}>
           {title}
         </AppText>
@@ -45,10 +49,10 @@ export default function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   const label = [title, subtitle, value].filter(Boolean).join(', ');
   return (
-    <Touchable aria-label={label} style={styles.row} onPress={onPress} {...touchableProps}>
+    <Touchable aria-label={label} style={rowStyle} onPress={onPress} {...touchableProps}>
       {content}
     </Touchable>
   );
@@ -62,5 +66,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 6,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  wideTexts: { flexBasis: '55%' },
   texts: { flexGrow: 1, flexShrink: 1 },
 });

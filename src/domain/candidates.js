@@ -1,4 +1,4 @@
-import { LOW_CONFIDENCE_THRESHOLD } from '../constants/limits';
+import { LOW_CONFIDENCE_THRESHOLD, MAX_SUPPLY_COUNT } from '../constants/limits';
 import { foldText } from '../utils/text';
 import { getEventChild } from './children';
 
@@ -39,4 +39,19 @@ export function isSameEvent(draft, childId, event, children) {
     foldText(event.title) === foldText(draft.title) &&
     (!event.time || !draft.time || event.time === draft.time)
   );
+}
+
+/**
+ * Returns the time and supplies that `draft` has and its saved `event` lacks, or null. A follow-up
+ * notice often gives the details of an event that a monthly schedule only named.
+ *
+ * @returns {{ eventId: string, time: string | null, supplies: object[] } | null}
+ */
+export function getAddition(draft, event, savedSupplies) {
+  const savedLabels = savedSupplies.map(({ label }) => foldText(label));
+  const supplies = draft.supplies
+    .filter(({ label }) => !savedLabels.includes(foldText(label)))
+    .slice(0, Math.max(0, MAX_SUPPLY_COUNT - savedSupplies.length));
+  const time = event.time ? null : draft.time;
+  return time || supplies.length > 0 ? { eventId: event.id, time, supplies } : null;
 }

@@ -31,6 +31,13 @@ export function getChildAssignment(childId) {
   return { childId, sharedChildName: null, sharedChildColor: null };
 }
 
+/** Returns the color for a new child: an available one, if possible unlike the family's children. */
+export function getDefaultColor(children, remoteChildren) {
+  const availableColors = getAvailableColors(children);
+  const isDistinct = (color) => remoteChildren.every((child) => child.color !== color);
+  return availableColors.find(isDistinct) ?? availableColors[0];
+}
+
 /** Colors are unique until all of them are in use. */
 export function getAvailableColors(otherChildren) {
   const unusedColors = CHILD_COLORS.filter((color) =>

@@ -36,12 +36,14 @@ function getEditedFields(initialDraft, draft, shareId) {
   };
 }
 
+const getNextOrder = (supplies) => Math.max(-1, ...supplies.map((supply) => supply.order)) + 1;
+
 function buildSupplyChanges(eventId, storedSupplies, initialRows, rows) {
   const storedById = indexById(storedSupplies);
   const initialById = indexById(initialRows);
   const rowsById = indexById(rows);
   const deletedSupplies = storedSupplies.filter(({ id }) => initialById[id] && !rowsById[id]);
-  const firstNewOrder = Math.max(-1, ...storedSupplies.map((supply) => supply.order)) + 1;
+  const firstNewOrder = getNextOrder(storedSupplies);
 
   const supplies = rows
     .filter(({ id, label }) => initialById[id]?.label !== label)
@@ -65,6 +67,36 @@ export function buildEventEdit({ event, supplies, initialDraft, draft, shareId }
   return {
     events: Object.keys(editedFields).length > 0 ? [reviseRecord(event, editedFields)] : [],
     ...buildSupplyChanges(event.id, supplies, initialDraft.supplies, draft.supplies),
+  };
+}
+
+/** Returns the `{ event, supplies }` records that apply an addition from a later newsletter. */
+export function buildEventAddition(event, storedSupplies, addition, newsletterId) {
+  const firstOrder = getNextOrder(storedSupplies);
+  return {
+    event: reviseRecord(event, {
+      time: event.time ?? addition.time,
+      newsletterId: event.newsletterId ?? newsletterId,
+    }),
+    supplies: addition.supplies.map((supply, index) =>
+      createSupplyRecord({ ...supply, eventId: event.id, order: firstOrder + index }),
+    ),
+  };
+}
+
+/** Returns the records that bring back an edited event that has gone, with its ticks and child. */
+export function buildRecreatedEvent(draft, original, shareId) {
+  const { event, supplies } = buildNewEvent(draft, { id: original.event.id, shareId });
+  const { sharedChildName, sharedChildColor } = original.event;
+  const originalById = indexById(original.supplies);
+  return {
+    events: [
+      draft.childId === REMOTE_CHILD_ID ? { ...event, sharedChildName, sharedChildColor } : event,
+    ],
+    supplies: supplies.map((supply) => {
+      const { checked, checkedAt } = originalById[supply.id] ?? supply;
+      return { ...supply, checked, checkedAt };
+    }),
   };
 }
 

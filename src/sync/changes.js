@@ -18,7 +18,11 @@ export function getSyncRecordId({ type, id }) {
 /** Everything of an event that leaves the phone. */
 export function getSentEventFields(event, children) {
   const { title, dueDate, time, note } = event;
-  const child = getEventChild(event, children);
+  // A received event goes back with its sender's child, not with this phone's namesake.
+  const child =
+    event.isReceived && event.sharedChildName
+      ? { name: event.sharedChildName, color: event.sharedChildColor }
+      : getEventChild(event, children);
   const childName = child?.name ?? null;
   return { title, dueDate, time, note, childName, childColor: child?.color ?? null };
 }

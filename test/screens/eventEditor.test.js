@@ -168,6 +168,13 @@ describe('editing', () => {
     await press('Save');
     expect(screen.getByRole('heading', { name: 'Zoo trip' })).toBeOnTheScreen();
   });
+
+  test('keeps the ticks of an event that it recreates', async () => {
+    const app = await openEditor();
+    await act(() => app.store.dispatch(deleteEvent(app.events[0].id)));
+    await press('Save');
+    expect(getSupplies(app).map((supply) => supply.checked)).toEqual([true, true]);
+  });
 });
 
 describe('leaving', () => {

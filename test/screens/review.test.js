@@ -7,7 +7,12 @@ import { openReview } from '../scan/openReview';
 import { advanceTime, press, renderApp, typeText } from '../support/renderApp';
 
 const PAGE_TEXT = '5月20日 遠足 持ち物：水筒、お弁当\n5月29日 運動会 8:45';
-const EXISTING_TRIP = { title: '遠足', dueDate: '2027-05-20', child: 'Haruto' };
+const EXISTING_TRIP = {
+  title: '遠足',
+  dueDate: '2027-05-20',
+  child: 'Haruto',
+  supplies: ['水筒', 'お弁当'],
+};
 
 async function renderReview(text = PAGE_TEXT, options = {}) {
   const app = await renderApp({ children: ['Haruto', 'Yui'], ...options });
@@ -188,6 +193,24 @@ describe('duplicates', () => {
     expect(listTitles()).toEqual(['遠足', '運動会']);
   });
 
+  test('shows what a follow-up notice adds', async () => {
+    await renderReview('5月20日 遠足 8:15 持ち物：水筒、雨具', { events: [EXISTING_TRIP] });
+    expect(screen.getByText('Save adds: 8:15, 雨具')).toBeOnTheScreen();
+  });
+
+  test("adds a follow-up notice's time and supplies to the saved event, keeping its ticks", async () => {
+    const { listRecords } = await renderReview('5月20日 遠足 8:15 持ち物：水筒、雨具', {
+      events: [{ ...EXISTING_TRIP, checkedCount: 1 }],
+    });
+    await press('Save 1 event');
+    expect(listRecords('events')).toMatchObject([{ title: '遠足', time: '08:15' }]);
+    expect(listRecords('supplies')[0]).toMatchObject([
+      { label: '水筒', checked: true },
+      { label: 'お弁当', checked: false },
+      { label: '雨具', checked: false },
+    ]);
+  });
+
   test('does not mark it for a sibling', async () => {
     await renderReview(PAGE_TEXT, { events: [EXISTING_TRIP] });
     await press('Yui', 'radio');
@@ -209,11 +232,11 @@ describe('duplicates', () => {
 });
 
 describe('leaving', () => {
-  test('asks first, and keeps the candidates on "Go back"', async () => {
+  test('asks first, and keeps the candidates on "Keep reviewing"', async () => {
     await renderReview();
     await press('Back');
     expect(screen.getByText('2 events haven’t been saved.')).toBeOnTheScreen();
-    await press('Go back');
+    await press('Keep reviewing');
     expect(screen.getByRole('button', { name: 'Save 2 events' })).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { version } from '../../package.json';
 import { SETTINGS_KEY } from '../../src/database/settingsStorage';
+import { startSharing } from '../../src/state/thunks/sharingThunks';
 import { readAllTables } from '../support/readAllTables';
 import { press, renderApp } from '../support/renderApp';
 
@@ -56,6 +57,37 @@ describe('"Delete all data"', () => {
 
   test('returns to onboarding', async () => {
     await deleteAllData();
+    expect(screen).toHavePathname('/onboarding');
+  });
+});
+
+describe('"Delete all data" for an owner who cannot reach the share', () => {
+  async function openDialog() {
+    const app = await renderSettings(FAMILY);
+    await act(() =>
+      app.store.dispatch(startSharing({ providerName: 'server', displayName: 'Misaki' })),
+    );
+    app.services.sharingProviders.server.setMode('offline');
+    await press('Delete all data');
+    return app;
+  }
+
+  test("warns that the family's phones lose the events too", async () => {
+    await openDialog();
+    expect(screen.getByText(/removed from your family’s phones too/)).toBeOnTheScreen();
+  });
+
+  test('deletes nothing while retries fail', async () => {
+    const { services } = await openDialog();
+    await press('Delete all');
+    await press('Retry');
+    expect((await readAllTables(services.connection)).events).toHaveLength(1);
+  });
+
+  test('deletes on "Delete anyway"', async () => {
+    await openDialog();
+    await press('Delete all');
+    await press('Delete anyway');
     expect(screen).toHavePathname('/onboarding');
   });
 });

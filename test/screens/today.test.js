@@ -57,7 +57,7 @@ test('withdraws a tick with a message when the write fails', async () => {
   injectWriteFailure(services.connection, 1);
   await press('Hat', 'checkbox');
   expect(getSupply('Hat')).not.toBeChecked();
-  expect(screen.getByText('Couldn’t save that tick. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t save that check mark. Please try again.')).toBeOnTheScreen();
 });
 
 test('marks the event and shows the banner after the last tick', async () => {

@@ -4,7 +4,6 @@ import { SharingError } from '../../src/services/sharing/SharingError';
 import { selectEventChild, selectEvents } from '../../src/state/selectors/eventSelectors';
 import { selectStoredSupplies } from '../../src/state/selectors/supplySelectors';
 import { saveChild } from '../../src/state/thunks/childThunks';
-import { editEvent } from '../../src/state/thunks/eventThunks';
 import { setEventShared } from '../../src/state/thunks/sharingThunks';
 import { TRIP, createPhone, syncInOrder } from './phones';
 
@@ -55,10 +54,9 @@ const PHONE_OPERATIONS = {
     return phone.dispatch(saveChild({ ...child, name: text }));
   },
   saveOpenEditor(phone, _, text) {
-    if (!phone.openEditor) return undefined;
-    const { eventId, draft } = phone.openEditor;
-    phone.openEditor = null;
-    return phone.dispatch(editEvent(eventId, draft, { ...draft, note: text }));
+    const { saveEditor } = phone;
+    phone.saveEditor = null;
+    return saveEditor?.({ note: text });
   },
   changeConnection: (phone, choice) =>
     setConnection(phone, pickItem(['online', 'online', 'offline', 'lossy'], choice)),
@@ -91,8 +89,8 @@ const EVENT_OPERATIONS = {
   },
   deleteShared: (phone, { title, shareId }) => shareId && phone.deleteEvent(title),
   toggleShared: (phone, { id, shareId }) => phone.dispatch(setEventShared(id, !shareId)),
-  openEditor(phone, { id, title }) {
-    phone.openEditor = { eventId: id, draft: phone.getDraft(title) };
+  openEditor(phone, { title }) {
+    phone.saveEditor = phone.openEditor(title);
   },
 };
 

@@ -1,7 +1,6 @@
 import { CHILD_COLORS } from '../../src/constants/colors';
 import { deleteChild, saveChild } from '../../src/state/thunks/childThunks';
 import { commitChanges } from '../../src/state/thunks/commitChanges';
-import { editEvent } from '../../src/state/thunks/eventThunks';
 import { retrySync, setEventShared } from '../../src/state/thunks/sharingThunks';
 import { injectWriteFailure } from '../support/injectWriteFailure';
 import { readAllTables } from '../support/readAllTables';
@@ -95,12 +94,11 @@ test('a deleted child’s kept events lose the child on every phone', async () =
 
 test('saving an editor after a remote deletion recreates the event, even on a slow clock', async () => {
   const { owner, member } = await createFamily();
-  const { id } = member.getEvent();
-  const draft = member.getDraft();
+  const saveEditor = member.openEditor();
   await owner.deleteEvent();
   await syncInOrder(owner, member);
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 3_600_000);
-  await member.dispatch(editEvent(id, draft, { ...draft, note: 'Still on' }));
+  await saveEditor({ note: 'Still on' });
   await syncInOrder(member, owner);
   expect(owner.getEvent()).toMatchObject({ note: 'Still on', isReceived: false });
   expect(owner.getLabels()).toEqual(TRIP.supplies);

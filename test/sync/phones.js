@@ -36,16 +36,20 @@ export async function createPhone(provider, { children, events, ...serviceOverri
     getLabels: (title) => phone.getSupplies(title).map((supply) => supply.label),
     getDraft: (title) =>
       createDraftFromEvent(phone.getEvent(title), phone.getSupplies(title), phone.getChild(title)),
+    /** Returns a function that saves `fields` from an editor that was opened now. */
+    openEditor(title) {
+      const original = { event: phone.getEvent(title), supplies: phone.getSupplies(title) };
+      const draft = phone.getDraft(title);
+      return (fields) =>
+        phone.dispatch(editEvent(original.event.id, draft, { ...draft, ...fields }, original));
+    },
     sync: () => phone.dispatch(syncNow()),
     async restart() {
       phone.store = (await createTestStore({ services })).store;
     },
     addEvent: (fields) =>
       phone.dispatch(createEvents([createDraft({ dueDate: TRIP.dueDate, ...fields })])),
-    edit(fields, title) {
-      const draft = phone.getDraft(title);
-      return phone.dispatch(editEvent(phone.getEvent(title).id, draft, { ...draft, ...fields }));
-    },
+    edit: (fields, title) => phone.openEditor(title)(fields),
     deleteEvent: (title) => phone.dispatch(deleteEvent(phone.getEvent(title).id)),
     tick(label, title) {
       const { eventId, id } = phone.getSupplies(title).find((supply) => supply.label === label);

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { getAvailableColors, validateChildName } from '../../domain/children';
+import { getDefaultColor, validateChildName } from '../../domain/children';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { selectChildren } from '../../state/selectors/childSelectors';
+import { selectRemoteChildren } from '../../state/selectors/eventSelectors';
 import { saveChild } from '../../state/thunks/childThunks';
 
 /** The state of ChildFields, for editing `child` or, without one, for adding a child. */
@@ -11,8 +12,10 @@ export function useChildForm({ child, onSaved }) {
   const dispatch = useDispatch();
   const { createId } = useServices();
   const allChildren = useSelector(selectChildren);
+  const remoteChildren = useSelector(selectRemoteChildren);
   const [initial] = useState(
-    () => child ?? { id: createId(), name: '', color: getAvailableColors(allChildren)[0] },
+    () =>
+      child ?? { id: createId(), name: '', color: getDefaultColor(allChildren, remoteChildren) },
   );
   const [name, setName] = useState(initial.name);
   const [color, setColor] = useState(initial.color);

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import EventCard from '../../components/EventCard';
 import ListHeading from '../../components/ListHeading';
+import { useSharedListSync } from '../../hooks/useSharedListSync';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/format';
 import {
@@ -29,6 +30,7 @@ function groupByMonth(events, today, showsPast) {
 function EventList({ query, showsPast, onSelectSegment }) {
   const { t } = useTranslation();
   const today = useToday();
+  const refreshControl = useSharedListSync();
   const { bottom } = useSafeAreaInsets();
   const events = useSelector((state) => selectMatchingEvents(state, query));
   const newsletterCount = useSelector((state) =>
@@ -43,6 +45,7 @@ function EventList({ query, showsPast, onSelectSegment }) {
   return (
     <SectionList
       sections={sections}
+      refreshControl={refreshControl}
       windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import RemoteChildButtons from '../../components/RemoteChildButtons';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import TabHeader from '../../components/TabHeader';
@@ -30,12 +31,14 @@ export default function ChildrenScreen() {
             message={t('children.emptyMessage')}
           >
             <Button {...addButtonProps} />
+            <RemoteChildButtons />
           </EmptyState>
         ) : (
           <>
             {children.map((child) => (
               <ChildCard key={child.id} child={child} />
             ))}
+            <RemoteChildButtons />
             <Button variant="outlined" {...addButtonProps} />
             <AppText isCentered variant="caption" color="textSecondary">
               {t('children.colorHint')}

@@ -16,11 +16,8 @@ function getEventSnapshot(state, eventId) {
   const event = selectEvent(state, eventId);
   if (!event) return null;
   const child = selectEventChild(state, event);
-  return {
-    event,
-    child,
-    draft: createDraftFromEvent(event, selectSupplies(state, eventId), child),
-  };
+  const supplies = selectSupplies(state, eventId);
+  return { event, supplies, child, draft: createDraftFromEvent(event, supplies, child) };
 }
 
 export default function EditEventScreen() {
@@ -40,7 +37,7 @@ export default function EditEventScreen() {
       initialDraft={initialDraft}
       childOptions={child?.id === REMOTE_CHILD_ID ? [child, ...children] : children}
       canShare={!event.isReceived}
-      onSave={(draft) => dispatch(editEvent(id, initialDraft, draft))}
+      onSave={(draft) => dispatch(editEvent(id, initialDraft, draft, snapshot))}
       renderDeleteDialog={(controls) => <DeleteEventDialog event={event} {...controls} />}
     />
   );

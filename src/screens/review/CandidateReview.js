@@ -14,7 +14,11 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTheme } from '../../hooks/useTheme';
 import { selectChild } from '../../state/selectors/childSelectors';
-import { selectIncludedCandidates, selectReviewEntries } from '../../state/selectors/scanSelectors';
+import {
+  selectAdditions,
+  selectIncludedCandidates,
+  selectReviewEntries,
+} from '../../state/selectors/scanSelectors';
 import { saveCandidates } from '../../state/thunks/scanThunks';
 import CandidateCard from './CandidateCard';
 import DuplicateCard from './DuplicateCard';
@@ -26,6 +30,7 @@ const STAGGER_MS = 40;
 const MAX_STAGGERED_INDEX = 6;
 const ENTRY_COMPONENTS = {
   included: CandidateCard,
+  update: DuplicateCard,
   duplicate: DuplicateCard,
   removed: RemovedCandidateRow,
 };
@@ -35,11 +40,12 @@ export default function CandidateReview({ scan }) {
   const dispatch = useDispatch();
   const entries = useSelector(selectReviewEntries);
   const includedCandidates = useSelector(selectIncludedCandidates);
+  const additions = useSelector(selectAdditions);
   const child = useSelector((state) => selectChild(state, scan.childId));
   const childColors = useTheme().getChildColors(child?.color);
   const [selectedId, setSelectedId] = useState(null);
 
-  const count = includedCandidates.length;
+  const count = includedCandidates.length + additions.length;
   const selectedCandidate =
     includedCandidates.find(({ id }) => id === selectedId) ?? includedCandidates[0];
   const { allowLeave, dialogProps } = useLeaveGuard(count > 0);
@@ -66,7 +72,7 @@ export default function CandidateReview({ scan }) {
       {scan.photo && <SourcePhoto scan={scan} sourceFrame={selectedCandidate?.sourceFrame} />}
       <ScreenScrollView>
         <ReviewSummary scan={scan} includedCandidates={includedCandidates} />
-        {entries.map(({ candidate, status }, index) => {
+        {entries.map(({ candidate, status, addition }, index) => {
           const Entry = ENTRY_COMPONENTS[status];
           return (
             <Reveal
@@ -76,6 +82,7 @@ export default function CandidateReview({ scan }) {
             >
               <Entry
                 candidate={candidate}
+                addition={addition}
                 childColors={childColors}
                 isSelected={Boolean(scan.photo) && candidate === selectedCandidate}
                 onSelect={scan.photo ? setSelectedId : null}

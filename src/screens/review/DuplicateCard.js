@@ -5,13 +5,20 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import DateTile from '../../components/DateTile';
 import Icon from '../../components/Icon';
+import IconButton from '../../components/IconButton';
 import { useTheme } from '../../hooks/useTheme';
-import { duplicateAllowed } from '../../state/slices/scanSlice';
+import { formatList, formatTime } from '../../i18n/format';
+import { candidateRemoved, duplicateAllowed } from '../../state/slices/scanSlice';
 import { commonStyles } from '../../styles/commonStyles';
 import { radii, spacing } from '../../styles/theme';
 
-/** A candidate that is already on the child's calendar, which Save skips. */
-export default function DuplicateCard({ candidate: { id, draft } }) {
+function describeAddition(t, { time, supplies }) {
+  const details = [time && formatTime(time), ...supplies.map(({ label }) => label)].filter(Boolean);
+  return t('review.addition', { details: formatList(t, details) });
+}
+
+/** A candidate that is already on the child's calendar. Save applies only its `addition`. */
+export default function DuplicateCard({ candidate: { id, draft }, addition }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { colors, getChildColors } = useTheme();
@@ -37,6 +44,20 @@ export default function DuplicateCard({ candidate: { id, draft } }) {
             {t('review.duplicate')}
           </AppText>
         </View>
+        {addition && (
+          <View style={commonStyles.row}>
+            <AppText variant="label" color="primary" style={commonStyles.fill}>
+              {describeAddition(t, addition)}
+            </AppText>
+            <IconButton
+              isPlain
+              icon="trash-can-outline"
+              color="textSecondary"
+              label={t('review.removeCandidate', { title: draft.title })}
+              onPress={() => dispatch(candidateRemoved(id))}
+            />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import ChildPicker from '../../components/ChildPicker';
 import ListHeading from '../../components/ListHeading';
 import Notice from '../../components/Notice';
+import RemoteChildButtons from '../../components/RemoteChildButtons';
 import Section from '../../components/Section';
 import ShareToggleRow from '../../components/ShareToggleRow';
 import { MAX_CANDIDATE_COUNT } from '../../constants/limits';
@@ -29,15 +30,14 @@ export default function ReviewSummary({ scan, includedCandidates }) {
           selectedId={scan.childId}
           onSelect={(childId) => dispatch(scanChildSelected(childId))}
         >
-          {children.length === 0 && (
-            <Button
-              isSmall
-              variant="tonal"
-              icon="plus"
-              label={t('children.add')}
-              onPress={() => router.navigate('/child/new')}
-            />
-          )}
+          <RemoteChildButtons isSmall />
+          <Button
+            isSmall
+            variant={children.length === 0 ? 'tonal' : 'text'}
+            icon="plus"
+            label={t('children.add')}
+            onPress={() => router.navigate('/child/new')}
+          />
         </ChildPicker>
       </Section>
       <ShareToggleRow

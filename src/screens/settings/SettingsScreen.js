@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
@@ -9,7 +10,7 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import Section from '../../components/Section';
 import TabHeader from '../../components/TabHeader';
 import AdsSection from './AdsSection';
-import DeleteAllDataRow from './DeleteAllDataRow';
+import DeleteAllDataDialog from './DeleteAllDataDialog';
 import FamilySharingRow from './FamilySharingRow';
 import GoogleAccountRow from './GoogleAccountRow';
 import LanguageRow from './LanguageRow';
@@ -17,6 +18,7 @@ import RemindersSection from './RemindersSection';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   return (
     <Screen>
       <TabHeader title={t('tabs.settings')} />
@@ -40,12 +42,18 @@ export default function SettingsScreen() {
           </RowGroup>
         </Section>
         <RowGroup>
-          <DeleteAllDataRow />
+          <ListRow
+            isDestructive
+            icon="trash-can-outline"
+            title={t('settings.deleteAllData')}
+            onPress={() => setIsConfirmingDelete(true)}
+          />
         </RowGroup>
         <AppText isCentered variant="caption" color="textSecondary">
           {`${t('common.appName')} ${Constants.expoConfig.version}`}
         </AppText>
       </ScreenScrollView>
+      {isConfirmingDelete && <DeleteAllDataDialog onCancel={() => setIsConfirmingDelete(false)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AppDialog from '../../components/AppDialog';
+import ShareUnreachableDialog from '../../components/ShareUnreachableDialog';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { abandonSharing, stopSharing } from '../../state/thunks/sharingThunks';
 import { useSharingRequest } from './useSharingRequest';
@@ -12,28 +13,29 @@ export default function StopSharingDialog({ role, onCancel }) {
   const { send, isSending, errorCode } = useSharingRequest(() => dispatch(stopSharing()));
   const [abandon, isAbandoning] = useAsyncAction(() => dispatch(abandonSharing()));
 
-  const content = errorCode
-    ? {
-        icon: 'cloud-off-outline',
-        title: t('deleteAllData.shareUnreachable.title'),
-        message: t(`stopSharing.${role}.unreachable`),
-        confirmLabel: t('stopSharing.abandon'),
-        onConfirm: abandon,
-      }
-    : {
-        icon: 'account-multiple-remove-outline',
-        title: t(`stopSharing.${role}.title`),
-        message: t(`stopSharing.${role}.message`),
-        confirmLabel: t(`stopSharing.${role}.action`),
-        onConfirm: send,
-      };
+  if (errorCode) {
+    return (
+      <ShareUnreachableDialog
+        message={t(`stopSharing.${role}.unreachable`)}
+        forceLabel={t('stopSharing.abandon')}
+        isBusy={isSending || isAbandoning}
+        onCancel={onCancel}
+        onRetry={send}
+        onForce={abandon}
+      />
+    );
+  }
   return (
     <AppDialog
       visible
       isDestructive
-      isBusy={isSending || isAbandoning}
+      icon="account-multiple-remove-outline"
+      title={t(`stopSharing.${role}.title`)}
+      message={t(`stopSharing.${role}.message`)}
+      confirmLabel={t(`stopSharing.${role}.action`)}
+      isBusy={isSending}
       onCancel={onCancel}
-      {...content}
+      onConfirm={send}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getEventChild } from '../../domain/children';
+import { REMOTE_CHILD_ID, getEventChild } from '../../domain/children';
 import { compareStrings, findById, groupBy } from '../../utils/collections';
+import { selectToday } from '../slices/appSlice';
 import { selectChildren } from './childSelectors';
 
 // Within a day, timed events come first.
@@ -36,4 +37,15 @@ export const selectEventsOfChild = createSelector(
   [selectEvents, selectChildren, (_, childId) => childId],
   (events, children, childId) =>
     events.filter((event) => getEventChild(event, children)?.id === childId),
+);
+
+/** The children of upcoming received events who are not registered on this phone, one a name. */
+export const selectRemoteChildren = createSelector(
+  [(state) => selectEventsFrom(state, selectToday(state)), selectChildren],
+  (events, children) => {
+    const remoteChildren = events
+      .map((event) => getEventChild(event, children))
+      .filter((child) => child?.id === REMOTE_CHILD_ID);
+    return Array.from(groupBy(remoteChildren, (child) => child.name).values(), ([child]) => child);
+  },
 );

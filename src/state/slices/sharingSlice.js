@@ -48,6 +48,8 @@ const sharingSlice = createSlice({
       state.failureCount += 1;
     },
     membersLoaded(state, { payload: members }) {
+      // The new member has used the invitation's code.
+      if (state.members && members.length > state.members.length) state.invitation = null;
       state.members = members;
     },
     invitationChanged(state, { payload: invitation }) {

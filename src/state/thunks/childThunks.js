@@ -1,8 +1,8 @@
-import { getChildAssignment } from '../../domain/children';
+import { getAvailableColors, getChildAssignment } from '../../domain/children';
 import { buildEventDeletion } from '../../domain/eventChanges';
 import { reviseRecord } from '../../domain/records';
 import { toSingleLine } from '../../utils/text';
-import { selectChild } from '../selectors/childSelectors';
+import { selectChild, selectChildren } from '../selectors/childSelectors';
 import { selectEventsOfChild } from '../selectors/eventSelectors';
 import { commitChanges } from './commitChanges';
 
@@ -10,13 +10,25 @@ import { commitChanges } from './commitChanges';
 export const saveChild = ({ id, name, color }) =>
   commitChanges((state) => {
     const createdAt = selectChild(state, id)?.createdAt ?? new Date().toISOString();
-    // Received events match their child by name, so a rename has to link them by id.
-    const nameMatchedEvents = selectEventsOfChild(state, id).filter((event) => !event.childId);
+    // A rename must carry along this phone's events that match the child only by name. Received
+    // events keep their sender's name, or the rename would detach them on the sender's phone.
+    const nameMatchedEvents = selectEventsOfChild(state, id).filter(
+      (event) => !event.childId && !event.isReceived,
+    );
     return {
       children: [{ id, name: toSingleLine(name), color, createdAt }],
       events: nameMatchedEvents.map((event) => ({ ...event, ...getChildAssignment(id) })),
     };
   });
+
+/** Registers a family member's child, in the family's color if that is available here. */
+export const addRemoteChild =
+  ({ name, color }) =>
+  (dispatch, getState, { createId }) => {
+    const availableColors = getAvailableColors(selectChildren(getState()));
+    const localColor = availableColors.includes(color) ? color : availableColors[0];
+    return dispatch(saveChild({ id: createId(), name, color: localColor }));
+  };
 
 /**
  * Deletes a child and, in the same transaction, deletes its events or moves them to

@@ -1,5 +1,11 @@
 import { isInCalendarRange } from '../../domain/calendarRange';
-import { buildEventDeletion, buildEventEdit, buildNewEvent } from '../../domain/eventChanges';
+import {
+  buildEventAddition,
+  buildEventDeletion,
+  buildEventEdit,
+  buildNewEvent,
+  buildRecreatedEvent,
+} from '../../domain/eventChanges';
 import { i18n } from '../../i18n';
 import { eventEdited, eventsCreated } from '../actions';
 import { selectEvent } from '../selectors/eventSelectors';
@@ -33,14 +39,34 @@ const announceSavedEvents = (events) => (dispatch, getState) => {
   dispatch(snackbarShown(describeSavedEvents(dueDates, today)));
 };
 
-/** Saves valid, normalized drafts, and the newsletter that they came from, in one transaction. */
+function buildAdditions(state, additions, newsletterId) {
+  return additions
+    .filter(({ eventId }) => selectEvent(state, eventId))
+    .map((addition) => {
+      const { eventId } = addition;
+      return buildEventAddition(
+        selectEvent(state, eventId),
+        selectStoredSupplies(state, eventId),
+        addition,
+        newsletterId,
+      );
+    });
+}
+
+/**
+ * Saves valid, normalized drafts, the newsletter that they came from, and its `additions` to saved
+ * events (see `getAddition`), in one transaction.
+ */
 export const createEvents =
-  (drafts, newsletter) =>
+  (drafts, newsletter, additions = []) =>
   async (dispatch, _, { createId }) => {
     const { events } = await dispatch(
       commitChanges((state) => {
         const context = { shareId: selectShareId(state), newsletterId: newsletter?.id };
-        const records = drafts.map((draft) => buildNewEvent(draft, { ...context, id: createId() }));
+        const records = [
+          ...drafts.map((draft) => buildNewEvent(draft, { ...context, id: createId() })),
+          ...buildAdditions(state, additions, newsletter?.id),
+        ];
         return {
           newsletters: newsletter ? [newsletter] : [],
           events: records.map((record) => record.event),
@@ -52,16 +78,16 @@ export const createEvents =
     dispatch(eventsCreated());
   };
 
-/** Applies an edit. If a family member deleted the event meanwhile, the draft recreates it. */
-export const editEvent = (eventId, initialDraft, draft) => async (dispatch) => {
+/**
+ * Applies an edit. If a family member deleted or unshared the event meanwhile, it is recreated from
+ * the draft and from `original`, the `{ event, supplies }` that the editor opened with.
+ */
+export const editEvent = (eventId, initialDraft, draft, original) => async (dispatch) => {
   await dispatch(
     commitChanges((state) => {
       const shareId = selectShareId(state);
       const event = selectEvent(state, eventId);
-      if (!event) {
-        const records = buildNewEvent(draft, { id: eventId, shareId });
-        return { events: [records.event], supplies: records.supplies };
-      }
+      if (!event) return buildRecreatedEvent(draft, original, shareId);
       const supplies = selectStoredSupplies(state, eventId);
       return buildEventEdit({ event, supplies, initialDraft, draft, shareId });
     }),

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 import { getDeviceRegion } from '../../i18n/deviceLocale';
 import { readPhoto } from '../../services/photos/readPhoto';
 import { selectDefaultChildId } from '../selectors/calendarSelectors';
-import { selectIncludedCandidates } from '../selectors/scanSelectors';
+import { selectAdditions, selectIncludedCandidates } from '../selectors/scanSelectors';
 import { selectToday } from '../slices/appSlice';
 import {
   readingStarted,
@@ -100,7 +100,7 @@ function createNewsletter({ id, photo, recognizedText, scannedAt }, childId) {
   return { id, photoPath: photo?.fileName ?? null, recognizedText, scannedAt, childId };
 }
 
-/** Saves the scan's newsletter and the candidates that Review includes. */
+/** Saves the scan's newsletter and the candidates and additions that Review includes. */
 export const saveCandidates = () => (dispatch, getState) => {
   const scan = selectScan(getState());
   const { childId, isShared } = scan;
@@ -109,7 +109,9 @@ export const saveCandidates = () => (dispatch, getState) => {
     childId,
     isShared,
   }));
-  return dispatch(createEvents(drafts, createNewsletter(scan, childId)));
+  return dispatch(
+    createEvents(drafts, createNewsletter(scan, childId), selectAdditions(getState())),
+  );
 };
 
 /** Saves the scan's newsletter as the source of one event that the user typed. */
