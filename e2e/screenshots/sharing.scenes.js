@@ -24,8 +24,10 @@ function setICloudMode(page, mode) {
   );
 }
 
-function closeSheet(page, t) {
-  return getControl(page, t('common.close')).click({ position: { x: 10, y: 10 } });
+async function closeSheet(page, t) {
+  // The backdrop ignores taps until the sheet has opened.
+  await page.waitForTimeout(700);
+  await getControl(page, t('common.close')).click({ position: { x: 10, y: 10 } });
 }
 
 function openNextEvent(page) {

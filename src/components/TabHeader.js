@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../styles/theme';
 import AppText from './AppText';
 
 /** The header of a tab. `children` are its trailing controls. */
 export default function TabHeader({ title, subtitle, children }) {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.header}>
       <AppText
         role="heading"
-        variant="display"
+        variant={isNarrow ? 'title' : 'display'}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
