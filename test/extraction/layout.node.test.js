@@ -43,11 +43,11 @@ describe('a table of rows', () => {
     expect(summarizeLines([...lines, ...moreRows])).toBe(`${expected}; 06-04 参観`);
   });
 
-  test('points each candidate at its date and title', () => {
+  test('points each candidate at its date, title and supplies', () => {
     expect(extract(createPage(lines))[1].sourceFrame).toEqual({
       left: 0,
       top: 240,
-      width: 220,
+      width: 710,
       height: 30,
     });
   });
@@ -169,5 +169,32 @@ describe('a table without frames', () => {
     ['all rows on one line', '6月の予定\n1日(火)検診3日(木)遠足 4日(金)参観(全学年の保護者が対象)'],
   ])('is read with %s', (_description, text) => {
     expect(summarizeText(text)).toBe('06-01 検診; 06-03 遠足; 06-04 参観');
+  });
+});
+
+describe('a small table', () => {
+  test('of two rows keeps each day with its weekday and title', () => {
+    const rows = [
+      ['1', '火', '始業式'],
+      ['4', '金', '遠足'],
+    ];
+    expect(summarizeLines([JUNE_HEADING, ...layOutTable(rows, [0, 100, 200], 60)])).toBe(
+      '06-01 始業式; 06-04 遠足',
+    );
+  });
+
+  test('of event names and supplies gives each event its own row', () => {
+    const rows = [
+      ['遠足', '水筒、帽子'],
+      ['調理実習', 'エプロン、三角巾'],
+    ];
+    const schedule = [
+      ['6月1日 遠足', 0, 0],
+      ['6月4日 調理実習', 0, 60],
+      ['持ち物', 0, 300, 40],
+    ];
+    expect(summarizeLines([...schedule, ...layOutTable(rows, [0, 500], 400)])).toBe(
+      '06-01 遠足 [水筒, 帽子]; 06-04 調理実習 [エプロン, 三角巾]',
+    );
   });
 });

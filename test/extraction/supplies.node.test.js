@@ -36,6 +36,13 @@ describe('Japanese supplies', () => {
     '水筒とお弁当のご用意をお願いします。',
     '水筒を持たせてください。また、お弁当もご用意ください。',
     '水筒、お弁当を持って登園してください。',
+    '水筒とお弁当をお願いします。',
+    '水筒とお弁当をお持たせください。',
+    '水筒とお弁当をわすれないでね。',
+    '水筒とお弁当を持って、校庭に集まります。',
+    '水筒とお弁当のご準備をよろしくお願いします。',
+    '暑くなりますから、水筒とお弁当を当日の朝持たせてください。',
+    '持ち物：水筒、お弁当、給食なし',
     '持ち物は、水筒、お弁当です。おやつは持たせないでください。',
   ])('are read from %j', (text) => {
     expect(summarizeText(`5月20日 遠足 ${text}`)).toBe('05-20 遠足 [水筒, お弁当]');
@@ -57,6 +64,9 @@ describe('Japanese supplies', () => {
     '持ち物には名前を書いてください。',
     'ゲームを持ってきてはいけません。',
     '事前の申し込みが必要です。',
+    'おもちゃの持参はお控えください。',
+    'お弁当は持たせなくて大丈夫です。',
+    'ご協力をお願いします。',
   ])('exclude %j', (text) => {
     expect(listSupplies(`5月20日 遠足\n${text}`)).toEqual([]);
   });
@@ -64,6 +74,15 @@ describe('Japanese supplies', () => {
   test('go to the event that their section names', () => {
     const text = '5月20日 遠足\n5月25日 調理実習\n◆遠足について\n持ち物：水筒';
     expect(summarizeText(text)).toBe('05-20 遠足 [水筒]; 05-25 調理実習');
+  });
+
+  test('are split at a space between an unknown and a known noun', () => {
+    expect(listSupplies('5月20日 遠足\n持ち物：あみ バケツ')).toEqual(['あみ', 'バケツ']);
+  });
+
+  test.each(['持ち物\n', ''])('go to the event that their own line names, below %j', (heading) => {
+    const text = `5月20日 遠足\n5月25日 調理実習\n${heading}遠足：水筒、帽子\n調理実習：エプロン`;
+    expect(summarizeText(text)).toBe('05-20 遠足 [水筒, 帽子]; 05-25 調理実習 [エプロン]');
   });
 
   test('of an undated request do not go to the previous event', () => {
@@ -87,12 +106,24 @@ describe('English supplies', () => {
     'Your child will need the following items:\n- hat\n- water bottle',
     'Pupils should wear uniform and bring a hat and a water bottle.',
     'Items needed - hat; water bottle',
+    'Every child must have a hat and a water bottle.',
+    'Please make sure that each child has a hat and a water bottle.',
+    'A hat and a water bottle are compulsory.',
+    'Please bring a hat to wear outside and a water bottle for the bus.',
     'Remember to bring their hat and water bottle to school.',
   ])('are read from %j', (text) => {
     expect(summarizeText(`May 20 Farm Trip\n${text}`)).toBe('05-20 Farm Trip [hat, water bottle]');
   });
 
   test.each([
+    ['Please bring a warm, waterproof coat.', 'warm waterproof coat'],
+    ['Please bring a tin or a packet of pasta.', 'tin (or packet of pasta)'],
+  ])('form one item in %j', (text, expected) => {
+    expect(listSupplies(`May 20 Farm Trip\n${text}`)).toEqual([expected]);
+  });
+
+  test.each([
+    'They will be bringing home their journals.',
     'Please do not bring phones.',
     'Children will not need a lunch.',
     '• Carol singing',

@@ -97,3 +97,26 @@ describe('repeated mentions', () => {
     expect(summarizeText(text)).toBe('05-14 Slip; 05-20 Farm Trip [coat]');
   });
 });
+
+describe('a date that is no event of its own', () => {
+  test.each([
+    ['公開日 2027/05/10 更新日 2027/05/10\n5月20日 遠足', '05-20 遠足'],
+    ['Issue 3 - Monday 10th May 2027\n20 May Farm Trip', '05-20 Farm Trip'],
+    ['5月20日 工場見学\n見学について\n20日は給食までに戻ります。', '05-20 工場見学'],
+    [
+      'お泊まり保育のしおり\n日時 5月21日(金)14:00登園~22日(土)9:00お迎え',
+      '05-21 お泊まり保育 14:00',
+    ],
+  ])('is left out of %j', (text, expected) => {
+    expect(summarizeText(text)).toBe(expected);
+  });
+});
+
+describe('the subject of a sentence', () => {
+  test.each([
+    ['Forest School\nSessions begin on 20 May.', '05-20 Forest School'],
+    ['Quiz Night\nRaffle stubs are due back by 20 May.', '05-20 Raffle stubs deadline'],
+  ])('is the title only if it is specific, in %j', (text, expected) => {
+    expect(summarizeText(text)).toBe(expected);
+  });
+});

@@ -1,7 +1,7 @@
 import { compilePattern, containsJapanese } from '../text/patterns';
 import { containsKey, createTitleKey } from '../titles/compareTitles';
 import { isPlace, readRowTitle } from '../titles/rowTitle';
-import { readSentenceTitle } from '../titles/sentenceTitle';
+import { BARE_NAME, readSentenceTitle } from '../titles/sentenceTitle';
 import { DEADLINE_NAME, DEADLINE_WORD, EVENT_NAME, GENERIC_HEADING } from '../vocabulary';
 import { EVENT_NOUNS } from '../vocabulary/ja/events';
 import {
@@ -39,8 +39,9 @@ function isBareDeadline(title) {
 
 function isNoteUnderHeading(mention, rowTitle) {
   const { section, previous, isTableRow } = mention.statement;
-  if (mention.role !== 'event' || !section.title || isTableRow || EVENT_NAME.test(rowTitle))
-    return false;
+  if (mention.role !== 'event' || !section.title || isTableRow) return false;
+  if (EVENT_NAME.test(rowTitle))
+    return section.isEventName && previous === section.heading && BARE_NAME.test(rowTitle);
   if (section.isEventName && SESSION_NUMBER.test(mention.text)) return true;
   if (isPlace(rowTitle)) return section.isEventName || previous === section.heading;
   return section.isEventName && previous === section.heading && isOnlyMention(mention);

@@ -3,11 +3,15 @@ import { TITLE_SOURCE } from './title';
 
 // On a page with more dates than this, a date without a title is an empty day of a schedule.
 const MAX_DATE_COUNT = { withMonth: 20, withoutMonth: 2 };
+// The page's own name, number or posting date.
+const IMPRINT =
+  /^(?:(?:最終)?(?:公開|更新|投稿|掲載|作成|発行|配信)日時?|.{0,6}(?:だより|便り)|(?:vol(?:ume|\.)?|issue)(?: \d.*)?|(?:last )?(?:posted|published|updated))$/i;
 
 function isNonEvent({ role, title, statement: { section, label, isSentence } }) {
   const isBirthday = section.isBirthdayList && !EVENT_NAME.test(title?.text);
   const isReturnTime = !isSentence && label?.name === '解散';
-  return role === 'cancelled' || isBirthday || isReturnTime;
+  const isImprint = title?.source === TITLE_SOURCE.row && IMPRINT.test(title.text);
+  return role === 'cancelled' || isImprint || isBirthday || isReturnTime;
 }
 
 function isEmptyDay({ isSentence, label, isTableRow, dateGroups }, dateCount) {
@@ -21,6 +25,7 @@ function isEmptyDay({ isSentence, label, isTableRow, dateGroups }, dateCount) {
 function hasContent({ role, title, supplies, statement, isRelative }, dateCount) {
   if (supplies.length > 0) return true;
   if (!title) return !isRelative && role !== 'rainDate' && !isEmptyDay(statement, dateCount);
+  if (role === 'deadline' && title.text === statement.section.title) return true;
   // 明日 or "Friday" is too common a word to count without an event's name.
   return (
     !ROUTINE_DAY.test(title.text) &&

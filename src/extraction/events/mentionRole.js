@@ -6,7 +6,7 @@ import * as ja from '../vocabulary/ja/grammar';
 
 const pattern = compilePattern('i');
 
-const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に(?!.{0,6}(?:登[校園]|集合|来て|お越し))|$|\)|で[すお]|と(?:な|し)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
+const DEADLINE_AFTER = pattern`^(?:[^、\uE001]{0,8}(?:まで|迄)(?:に(?!.{0,6}(?:登[校園]|集合|来て|お越し|戻り|帰り|終わり))|$|\)|で[すお]|と(?:な|し)|[^、]{0,12}${DEADLINE_VERBS})|[^、\uE001]{0,4}${ja.DEADLINE_WORDS}|中に)`;
 const DEADLINE_BEFORE =
   /\b(?:by|before|due(?: back| in)?(?: on)?|no later than|(?:orders|entries|bookings|applications|nominations|registrations?|sales|store) (?:will )?closes?(?: on)?)(?: \S+ on)?:? $/i;
 const ROW_DEADLINE = /^[^\t]{0,14}(?:締|〆|しめきり|期限)|^ ?まで|\bdue\b/i;

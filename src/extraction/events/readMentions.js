@@ -61,7 +61,9 @@ function splitAtDates(statement) {
 }
 
 /** A bracketed "(~24日)", or the day of return, only ends an event that started earlier. */
-function isRangeEnd({ before, isFirst }) {
+function isRangeEnd({ before, isFirst }, previousPart) {
+  // In "23日 14:00登園~24日" the tilde follows a word, so it does not open a range of times.
+  if (before === '' && previousPart && /[^\d時分半 ]~ ?$/.test(previousPart.after)) return true;
   return RETURN_TRIP.test(before) || (!isFirst && /(?:~|\buntil |\bthrough )$/.test(before));
 }
 
@@ -88,7 +90,7 @@ export function readMentions(statement, context) {
   const parts = splitAtDates(statement);
   return flatMap(parts, (part, index) => {
     const dates = part.group.dates.filter((date) => !isReport(date, part, context));
-    if (dates.length === 0 || isRangeEnd(part)) return [];
+    if (dates.length === 0 || isRangeEnd(part, parts[index - 1])) return [];
     const text = part.before + DATE_MASK + part.after;
     const role = getMentionRole(part, parts[index + 1]);
     return {

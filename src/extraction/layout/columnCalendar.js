@@ -77,7 +77,9 @@ function countLabelLines(labelLines, start) {
       getHeaderRole(joinTexts(lines));
     if (isWrappedLabel) return count;
   }
-  return /^[a-z]/.test(labelLines[start + 1]?.text ?? '') ? 2 : 1;
+  let lineCount = 1;
+  while (/^[a-z]/.test(labelLines[start + lineCount]?.text ?? '')) lineCount += 1;
+  return lineCount;
 }
 
 /** Joins the wrapped lines of each row label, such as "Special" above "events", or 持, ち and 物. */

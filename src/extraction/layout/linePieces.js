@@ -1,3 +1,4 @@
+import { parseWeekdayCell } from '../dates/names';
 import { flatMap } from '../flatMap';
 import { isKnownSupply } from '../supplies/splitSupplyList';
 import { isBareLabel, MAX_LABEL_LENGTH, splitMarker } from '../text/labels';
@@ -13,6 +14,7 @@ import {
   overlapsHorizontally,
   uniteFrames,
 } from './geometry';
+import { joinSupplyRows } from './supplyRows';
 
 // Gaps are measured in line heights.
 const MAX_WORD_GAP = 0.9;
@@ -22,6 +24,7 @@ const MAX_STACKED_LABEL_GAP = 20;
 const MAX_WORD_LENGTH = 12;
 const TIME_ONLY =
   /^\d{1,2}[:.時](?:\d\d分?)?(?: ?[ap]m)?(?: ?[~–-] ?(?:\d{1,2}[:.]\d\d(?: ?[ap]m)?)?)?$/i;
+const DAY_AND_WEEKDAY = /^\d{1,2} \(?[日月火水木金土]\)?$/;
 const MAX_JOINED_LENGTH = 200;
 const NEARBY_LINE_COUNT = 12;
 
@@ -44,6 +47,10 @@ function belongsToSameLine(line, nextLine) {
   if (gap > MAX_DATE_GAP || line.text.length > MAX_JOINED_LENGTH) return false;
   if (gap < MAX_WORD_GAP && Math.min(line.text.length, nextLine.text.length) < MAX_WORD_LENGTH)
     return true;
+  // One or two rows are too few to be found as a table.
+  if (line.dateCell?.isBare && line.dateCell.isAlone && parseWeekdayCell(nextLine.text) !== null)
+    return true;
+  if (DAY_AND_WEEKDAY.test(line.text)) return !nextLine.dateCell && isDateTitle(nextLine);
   if (/^(?:\d ?)?\D$|^\d$/.test(line.text)) return nextLine.text.length === 1 || gap < 3;
   if (line.dateCell?.isAlone && !line.dateCell.isBare)
     return (
@@ -157,7 +164,7 @@ function findValueLine(label, nearbyLines, labels) {
 
 /** Joins the pieces of one printed line, such as a label and its value, that OCR returned apart. */
 export function joinLinePieces(pieces) {
-  const lines = flatMap(groupIntoRows(pieces), joinRowPieces);
+  const lines = joinSupplyRows(groupIntoRows(pieces).map(joinRowPieces), joinLines);
   const labels = findLabels(lines);
   const replacements = new Map();
   lines.forEach((label, index) => {

@@ -14,6 +14,7 @@ import {
 import { isDirectlyBelow, isFullLine } from './lineFit';
 
 const SALUTATION = compilePattern('i')`^${SALUTATIONS}\b[^.!,]{0,40},$`;
+const DATED_BYLINE = /^(?:令和\d+|20\d\d)年\d+月\d+日\S{0,3} [^、。を]*$/;
 const SENTENCE_START = compilePattern()`^${SENTENCE_OPENERS} [a-z]`;
 const SENTENCE_END = compileEnding`(?:[。!?♪:]|(?<!\b${MONTHS}|\b${WEEKDAYS})\.|ます|ください|です)[)」"]?`;
 // No line ends like this, or starts like that, unless it is wrapped.
@@ -35,7 +36,7 @@ const getLabel = (paragraph) => parseLabel(splitMarker(paragraph.text).body);
 const isDatedRow = (paragraph) => Boolean(paragraph.lines[0].dateCell);
 
 function standsAlone({ text }) {
-  return SALUTATION.test(text) || isBareLabel(text);
+  return SALUTATION.test(text) || isBareLabel(text) || DATED_BYLINE.test(text);
 }
 
 function breaksInsideBrackets({ text, nextText }) {
@@ -75,8 +76,10 @@ function breaksInsideSupplyName({ text, nextText }) {
   return isKnownSupply(lastItem + nextItem) && (!isKnownSupply(nextItem) || nextItem.length === 1);
 }
 
-function startsSentence({ nextText }) {
-  return SENTENCE_START.test(nextText);
+function startsSentence({ text, nextText }) {
+  return (
+    SENTENCE_START.test(nextText) || (/^[A-Z][a-z]+ [a-z]/.test(nextText) && / 20\d\d$/.test(text))
+  );
 }
 
 function continuesJapaneseClause({ paragraph, text, nextLine, nextText }) {

@@ -9,6 +9,7 @@ import { concatenateLines } from './paragraphs';
 const LIST_SEPARATOR = /[、,・]/;
 const MIN_WRAPPED_LENGTH = 5;
 const ROLE_ORDER = ['month', 'date', 'weekday', 'title', 'time', 'notes', 'deadline', 'supplies'];
+const SOURCE_ROLES = ['date', 'title', 'supplies'];
 const ROLE_PREFIXES = { supplies: 'Bring: ', deadline: 'Deadline: ', notes: '※' };
 
 function isWrappedListLine(text, nextText) {
@@ -66,7 +67,7 @@ function createRow(cells) {
     })
     .join('')
     .trim();
-  const sourceCells = keptCells.filter(({ role }) => role === 'date' || role === 'title');
+  const sourceCells = keptCells.filter(({ role }) => SOURCE_ROLES.includes(role));
   return {
     text: text
       .replace(/^(\S*\d日) ([日月火水木金土])(?=\s|$)/, '$1($2)')

@@ -6,6 +6,7 @@ import { hasHeadingCue } from './headings';
 
 const LIST_REFERENCE = /(?:次|以下|下記)の(?:もの|物|書類|品)|the following|:$/i;
 const REQUEST_WORD = /持|用意|準備|提出|\b(?:bring|need|pack|send)\b/i;
+const NAMED_LIST = /^([^:、,]{2,24}?)(?:の日)? ?(?::|\t|\.{2,}|・{2,}|→|⇒| [-–] ) ?(.+)$/;
 
 /** Returns the list that a supplies label, or a sentence such as 次のものを用意してください, opens. */
 function openList({ label, text, isSentence }) {
@@ -64,13 +65,26 @@ function addItem(statement, list) {
   });
 }
 
+/** Labels a line that names its own event, as in "遠足:水筒、帽子". Returns whether it does. */
+function markNamedList(statement, isInList) {
+  const { text, label, isSentence, dateGroups } = statement;
+  const match = !label && !isSentence && dateGroups.length === 0 && NAMED_LIST.exec(text);
+  if (!match || !EVENT_NAME.test(match[1]) || !(isInList || isSupplyList(match[2]))) return false;
+  Object.assign(statement, {
+    label: { role: 'supplies', name: '', subject: match[1] },
+    text: match[2],
+  });
+  return true;
+}
+
 /** Gives a supplies label to the lines that continue its list. */
 export function markSupplyLists(statements) {
   let list = null;
   for (const statement of statements) {
     const introducesItems =
       list?.isEmpty && statement.isSentence && !statement.label && statement.previous.label;
-    if (list && isItem(statement, list)) addItem(statement, list);
+    if (markNamedList(statement, list !== null)) list = openList(statement);
+    else if (list && isItem(statement, list)) addItem(statement, list);
     else if (list && isDatedItem(statement)) statement.label = { ...list.label };
     else if (!introducesItems) list = openList(statement);
   }

@@ -8,6 +8,7 @@ import { BULLETS } from '../text/labels';
 import { compilePattern, containsJapanese, HIRAGANA, JAPANESE } from '../text/patterns';
 import { isSentence } from '../text/sentences';
 import { EMPTY_VALUE, SUPPLY_NAME } from '../vocabulary';
+import { ADJECTIVES } from '../vocabulary/en/supplies';
 import { CHECKLIST_HEADERS, NEGATIONS, SUPPLY_NOUNS } from '../vocabulary/ja/supplies';
 
 const pattern = compilePattern('g');
@@ -18,15 +19,20 @@ const JAPANESE_CONJUNCTION = pattern`
 const ENGLISH_CONJUNCTION = /(?:^| )(?:and|&|plus|as well as|along with) /gi;
 const CONJUNCTION_HINT = /[とや及加 ]|および|のほか/;
 const ITEM_CHARACTER = /[^\s\d()~:×–ー-]|[$£]\d/;
+// These end a compound that a space may break: "ビニール ぶくろ".
+const COMPOUND_ENDING =
+  /^(?:.{1,2}|ぶくろ|セット|バッグ|シート|カード|ケース|タオル|ノート|ファイル|パック|テープ|シューズ|シャツ|ズボン)$/;
+const MODIFIER_ENDING = /[のいなたる用]$/;
+const ADJECTIVE_COMMA = compilePattern('gi')`\b(${ADJECTIVES}), (?=[a-z])`;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
-  /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly) )*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
+  /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly|plenty of|lots of) |あれば|できれば|必要に応じて)*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
 const OWNER_PREFIX = /^(?:[^:()]{1,12}(?<!\d): ?(?=\S)|\([^()]*は\))/;
 const TRAILING_WORDS =
-  /(?:など|等|です|※\d|多めに?|の[2-9]点|\betc| in an? [a-z ]{0,12}(?:bag|backpack))?[\s.!。:]*$/;
+  /(?:など|等|です|※\d|多めに?|の[2-9]点|\betc| in an? [a-z -]{0,18}(?:bag|backpack))?[\s.!。:]*$/;
 const NEGATED_ITEM = compilePattern(
   'i',
-)`${NEGATIONS}|\bnot (?:needed|required|allowed)|\bprovided\b|^no\b`;
+)`${NEGATIONS}|\bnot (?:needed|required|allowed)|\bprovided\b|^no\b|(?:なし|無し)$`;
 const TIME_OR_HEADER = compilePattern(
   'i',
 )`^(?:[\d:.]+ ?[ap]m|\d+[:時]\d*分?半?\D{0,4}|${CHECKLIST_HEADERS}|items?|quantity|qty|packed|tick)$`;
@@ -42,7 +48,13 @@ function splitAtSpaces(item, hasOtherSeparators) {
   const words = splitOutsideBrackets(item, SPACE);
   // A space also separates words in text for young children, and OCR adds stray ones.
   const knownCount = words.slice(0, -1).filter(isKnownSupply).length;
+  const endsInSeparateItem =
+    !hasOtherSeparators &&
+    isKnownSupply(words.at(-1)) &&
+    !COMPOUND_ENDING.test(words.at(-1)) &&
+    words.slice(0, -1).every((word) => word.length > 1 && !MODIFIER_ENDING.test(word));
   return knownCount > 0 ||
+    endsInSeparateItem ||
     (!hasOtherSeparators && words.length > 2 && words.every((word) => word.length > 2))
     ? words
     : [words.join('')];
@@ -53,6 +65,7 @@ function cleanItem(item) {
     .replace(OWNER_PREFIX, '')
     .replace(LEADING_WORDS, '')
     .replace(TRAILING_WORDS, '')
+    .replace(/^([^()]+) or an? ([^()]+)$/, '$1 (or $2)')
     .replace(/^「(.*)」$/, '$1');
 }
 
@@ -74,7 +87,10 @@ function isItem(text) {
 
 /** Splits a list into its items. Bracketed text stays whole, and negated items are left out. */
 export function splitSupplyList(text) {
-  const parts = splitOutsideBrackets(text.replace(/ ?です$/, ''), SEPARATOR);
+  const parts = splitOutsideBrackets(
+    text.replace(/ ?です$/, '').replace(ADJECTIVE_COMMA, '$1 '),
+    SEPARATOR,
+  );
   const items = [];
   for (const part of parts) {
     if (NEGATED_ITEM.test(maskBrackets(part)) || isSentence(part)) continue;

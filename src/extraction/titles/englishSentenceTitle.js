@@ -60,7 +60,11 @@ function listFixedPhrases(text, phrases) {
 }
 
 function scoreDeadlinePhrase(name, before, after) {
-  if (!DEADLINE_ENDING.test(name) && /^ (?:must|should|needs? to) be /.test(after)) return 2.5;
+  if (
+    !DEADLINE_ENDING.test(name) &&
+    /^ (?:(?:must|should|needs? to) be |(?:is|are) due)/.test(after)
+  )
+    return 2.5;
   const isSubjectOrObject =
     EVENT_PREDICATE.test(after) || /^ due/.test(after) || DEADLINE_VERB.test(before);
   return (

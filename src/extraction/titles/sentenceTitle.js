@@ -7,8 +7,8 @@ import { listJapaneseNames } from './japaneseSentenceTitle';
 const GENERIC_NAME =
   /^[a-z][a-z' -]*$|^[A-Z][a-z]+ class$|^School closed$|^(?:お?休み|イベント|会|式|大会|教室|体験|見学|検査|検診|健診|作業|販売|振替日?)$/;
 // These only refer back to an event that was named earlier.
-const BARE_NAME =
-  /^(?:trip|visit|excursion|event|session|meeting|program(?:me)?|workshop|camp|show|performance|party|標記の?.*|本?会|イベント|式|見学|体験|作業|検査)$/i;
+export const BARE_NAME =
+  /^(?:trip|tour|outing|visit|excursion|event|session|meeting|program(?:me)?|workshop|camp|show|performance|party|(?:sessions|lessons|classes)(?: (?:start|begin))?|標記の?.*|本?会|イベント|式|見学|体験|作業|検査|代金|料金|費用)$/i;
 const MIN_SCORE = 1.5;
 const MIN_CERTAIN_SCORE = 3;
 

@@ -6,7 +6,7 @@ export const LABELS = {
   supplies: anyOf`
     (?:what|things|items) to (?:bring|pack|send)(?: (?:and|&) wear| along| in)?|(?:to |please )?(?:bring|pack|send in)
     what (?:you|they|your child|children|students)(?: will|'ll)? needs?|(?:packing|kit|supply|equipment|gear) list
-    (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|(?:students|children|pupils) (?:will )?(?:need|require|bring)|checklist|needed|BYO
+    (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|(?:things|items) (?:you(?:'ll| will)? need|to be brought)|(?:students|children|pupils) (?:will )?(?:need|require|bring)|checklist|needed|BYO
   `,
   deadline: anyOf`(?:\w+ )?deadline|due(?: date| by)?|closing date|RSVP(?: by)?|(?:return|reply|pay) by`,
   rainDate: anyOf`(?:rain|reserve|back-?up|wet weather) (?:date|day)`,
@@ -25,7 +25,7 @@ export const COLUMN_HEADERS = {
   date: anyOf`date`,
   weekday: anyOf`day`,
   title: anyOf`(?:special |school )?(?:events?|activit(?:y|ies))|what's (?:on|happening)|happening|description|special|occasion`,
-  supplies: anyOf`remember|don't forget|needs?|wear ?(?:/|or|and) ?bring`,
+  supplies: anyOf`remember|don't forget|needs?|(?!.*\bnot\b)[a-z' /&]*\b(?:bring|pack|needed)(?: in| along| with you)?|(?:things |what )?to remember|in (?:your|the) bag`,
   notes: anyOf`notes?|details|reminders?|information|info|comments`,
   other: anyOf`week|wk|years?(?: groups?)?|grades?|class(?:es)?|group|staff|teacher|${AUDIENCES}`,
 };

@@ -10,14 +10,24 @@ export const SUPPLY_NOUNS = anyOf`
   sunscreen|sun ?cream|sunblock|repellent|medication|medicine|inhaler|toothbrush|toothpaste|toiletries|tissue|wipe
   pen|pencil|case|crayon|marker|ruler|eraser|scissors|glue|stick|calculator|notebook|folder|binder|clipboard|paper|book|diary
   instrument|recorder|laptop|iPad|charger|headphones|camera|money|coin|cash|donation|envelope|card|ticket|photo|ID
+  skate|mitten|mitt|toque|beanie|sunhat|hoodie|cardigan|blazer|tie|vest|top|leggings|jeans|joggers|tracksuit|snowsuit|layer|poncho|cagoule|anorak|gear|wear|suit|jersey|onesie|PJs|slippers
+  plimsoll|pump|runner|jandal|thong|flip-?flop|cleat|shin (?:pad|guard)|mouth ?guard|gum ?shield|rash(?:ie| guard)|racquet|racket|bike|bicycle|scooter|ball|rope|sled
+  sandwich(?:es)?|recess|juice|flask|thermos|cutlery|fork|knife|napkin|treat|candy|sweets|chocolate|cake|biscuit|cookie|pasta|cereal|vegetable|egg|apple|pumpkin
+  sheet|pillowcase|duvet|soap|shampoo|deodorant|comb|(?:hair)?brush|nappy|nappies|diaper|spray|EpiPen|sanitiser|sanitizer|stuffie|lovey|basket|bucket|spade|trowel|tub|carton|tube|newspaper
+  highlighter|sharpener|rubber|protractor|compass|dictionary|textbook|workbook|sketchbook|journal|planner|agenda|stationery|Chromebook|tablet|device|earbud|binoculars|(?:sheet|their|your) music|stand|valentine|gift
+`;
+
+/** A comma after one of these joins two modifiers of one item: "a warm, waterproof coat". */
+export const ADJECTIVES = anyOf`
+  large|small|big|clean|empty|old|warm|light|plain|sturdy|comfortable|healthy|named|labell?ed|full|filled|refillable|reusable|disposable|dry|spare|sensible|new|unwrapped|washed|nut-free
 `;
 
 /** Precedes the things to bring in a sentence. */
 export const BRING_VERBS = anyOf`
-  (?:needs?|have|has) to (?:bring|pack|have|take)|brings?(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
-  send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))? with|send(?! your (?:child|student))(?: in| along)?
-  (?:will|'ll|all|also|children|students|pupils|kids|child|student|they|you|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
-  (?:sure|ensure)(?: that)? (?:your \w+|they|children|students) (?:has|have|brings?)|should have|(?<=should |must |and )carry|please provide|provide (?:your \w+|them) with
+  (?:needs?|have|has) to (?:bring|pack|have|take)|(?:must|should)(?: also| all)? (?:have|take)|(?:items|things) to be brought|brings?(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
+  send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))?(?: in(?: [a-z-]+){1,3})? with|send(?! your (?:child|student))(?: in| along)?
+  (?:will|'ll|all|also|only|just|children|students|pupils|kids|child|student|pupil|(?:camp|play|swimm|runn|danc|grad|perform|learn)ers?|participants?|they|you|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
+  (?:sure|ensure)(?: that)? (?:(?:your|each|every|all) \w+|they|you|children|students|pupils) (?:has|have|brings?)|(?<=should |must |and )carry|(?<=\bwear\w* .{1,40} and )have|please (?:provide|supply|donate)|(?<=(?:family|child|student|asked to) )(?:contributes?|donates?|provides?)|provide (?:your \w+|them) with
   (?:suggest|recommend|consider|be) (?:bringing|packing|sending)|(?:don't|do not) forget|remember
   (?<=\b(?:arrive|be at|be in|come|report)\b.{1,50})with(?= (?:an?|their|your) )
 `;
