@@ -37,6 +37,11 @@ describe('Japanese supplies', () => {
     '水筒を持たせてください。また、お弁当もご用意ください。',
     '水筒、お弁当を持って登園してください。',
     '水筒とお弁当をお願いします。',
+    '必携品：水筒、お弁当、その他必要なもの',
+    '水筒とお弁当をリュックに入れてきてください。',
+    '持ってくるのは水筒とお弁当だけです。',
+    'リュックに水筒、お弁当を入れて持たせてください。',
+    'そのほか、水筒とお弁当も持たせてください。',
     '水筒とお弁当をお持たせください。',
     '水筒とお弁当をわすれないでね。',
     '水筒とお弁当を持って、校庭に集まります。',
@@ -85,6 +90,22 @@ describe('Japanese supplies', () => {
     expect(summarizeText(text)).toBe('05-20 遠足 [水筒, 帽子]; 05-25 調理実習 [エプロン]');
   });
 
+  test.each([
+    '【遠足】水筒、帽子\n【調理実習】エプロン',
+    '〈遠足〉\n水筒、帽子\n〈調理実習〉\nエプロン',
+    '遠足 水筒、帽子\n調理実習 エプロン',
+  ])('are divided among the events that %j names', (list) => {
+    expect(summarizeText(`5月20日 遠足\n5月25日 調理実習\n持ち物\n${list}`)).toBe(
+      '05-20 遠足 [水筒, 帽子]; 05-25 調理実習 [エプロン]',
+    );
+  });
+
+  test('go to the event that shares a keyword with their paragraph', () => {
+    const text =
+      '5月20日 プール開き\n5月25日 検診\nお願い\n水泳が始まります。水着を用意してください。';
+    expect(summarizeText(text)).toBe('05-20 プール開き [水着]; 05-25 検診');
+  });
+
   test('of an undated request do not go to the previous event', () => {
     const text = '5月20日 遠足\n5月25日 検診\nお願い\n空き箱をご用意ください。';
     expect(summarizeText(text)).toBe('05-20 遠足; 05-25 検診');
@@ -107,6 +128,9 @@ describe('English supplies', () => {
     'Pupils should wear uniform and bring a hat and a water bottle.',
     'Items needed - hat; water bottle',
     'Every child must have a hat and a water bottle.',
+    'All they need to bring is a hat and a water bottle.',
+    'Please provide your child with a hat and a water bottle.',
+    'Students should bring\n• hat\n• water bottle',
     'Please make sure that each child has a hat and a water bottle.',
     'A hat and a water bottle are compulsory.',
     'Please bring a hat to wear outside and a water bottle for the bus.',
@@ -125,6 +149,7 @@ describe('English supplies', () => {
   test.each([
     'They will be bringing home their journals.',
     'Please do not bring phones.',
+    'Children must take care near the water.',
     'Children will not need a lunch.',
     '• Carol singing',
     'Stories bring families together.',

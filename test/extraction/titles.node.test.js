@@ -101,6 +101,7 @@ describe('repeated mentions', () => {
 describe('a date that is no event of its own', () => {
   test.each([
     ['公開日 2027/05/10 更新日 2027/05/10\n5月20日 遠足', '05-20 遠足'],
+    ['昨年5月22日の会は満員でした。\n5月20日 遠足', '05-20 遠足'],
     ['Issue 3 - Monday 10th May 2027\n20 May Farm Trip', '05-20 Farm Trip'],
     ['5月20日 工場見学\n見学について\n20日は給食までに戻ります。', '05-20 工場見学'],
     [

@@ -5,7 +5,7 @@ import { TITLE_SOURCE } from './title';
 const MAX_DATE_COUNT = { withMonth: 20, withoutMonth: 2 };
 // The page's own name, number or posting date.
 const IMPRINT =
-  /^(?:(?:最終)?(?:公開|更新|投稿|掲載|作成|発行|配信)日時?|.{0,6}(?:だより|便り)|(?:vol(?:ume|\.)?|issue)(?: \d.*)?|(?:last )?(?:posted|published|updated))$/i;
+  /^(?:(?:最終)?(?:公開|更新|投稿|掲載|作成|発行|配信)日時?|配信|更新|投稿|発行|送信|.{0,6}(?:だより|便り)|(?:vol(?:ume|\.)?|issue)(?: \d.*)?|(?:last )?(?:posted|published|updated))$/i;
 
 function isNonEvent({ role, title, statement: { section, label, isSentence } }) {
   const isBirthday = section.isBirthdayList && !EVENT_NAME.test(title?.text);

@@ -6,6 +6,7 @@ import {
 } from '../titles/compareTitles';
 import { readSentenceTitle } from '../titles/sentenceTitle';
 import { CLOSURE } from '../vocabulary';
+import { findEventByKeyword } from './eventKeywords';
 import { TITLE_SOURCE } from './title';
 
 const MAX_REQUEST_DISTANCE = 2;
@@ -46,13 +47,25 @@ function findEventByName(name, events) {
     findBest(containsKey) ??
     findEventInText(name, events) ??
     findBest(areKeysSimilar) ??
-    findBest(haveSameEnding)
+    findBest(haveSameEnding) ??
+    findEventByKeyword(name, events)
   );
 }
 
 function findEventBySubject(sentence, events) {
   const name = readSentenceTitle(sentence);
   return name?.isCertain ? findEventByName(name.text, events) : null;
+}
+
+/** Finds the event that a request names in passing, or that the sentences before it name. */
+function findEventInParagraph(statement, events) {
+  let other = statement;
+  for (let distance = 0; distance <= MAX_REQUEST_DISTANCE; distance += 1) {
+    const event = findEventInText(other.text, events) ?? findEventByKeyword(other.text, events);
+    if (event || other.startsParagraph) return event;
+    other = other.previous;
+  }
+  return null;
 }
 
 function findPrecedingMention({ section, index, paragraph, marker, label, isSentence }) {
@@ -131,6 +144,11 @@ export function findOwner(statement, titledEvents) {
   const owner =
     ((isSentence || marker === '※') && findEventInText(text, titledEvents)) ||
     (following?.statement.paragraph === paragraph && following) ||
+    (isSentence &&
+      !preceding &&
+      !section.isEventName &&
+      !following &&
+      findEventInParagraph(statement, titledEvents)) ||
     (isSentence &&
       !statement.startsParagraph &&
       !preceding &&

@@ -13,6 +13,7 @@ const ENGLISH_PAST_CLAUSE = pattern`^(?!.*\b(?:is|are|be|been|will|please|if|by)
 const PAST_MODIFIER = pattern`^${ja.PAST_MODIFIERS}|^ last year`;
 const BIRTH_OR_REVISION =
   /生年月日|例\)|\b(?:born|birth|rev\.?|revised|updated|as of)\b[^.]{0,20}$/i;
+const LAST_YEAR = /(?:昨年度?|去年)[のは]?、?$|\blast year,? on $/i;
 const PAST_ROW = /\blast (?:week|year)|の様子/i;
 // A month's table may start a few days before its issue date; older rows are a record.
 const MAX_STALE_ROW_DAY_COUNT = 10;
@@ -50,7 +51,7 @@ export function isReport({ date, isYearPrinted }, part, context) {
   const isHistory =
     dayOffset < -MAX_PAST_DAY_COUNT &&
     (part.statement.isSentence || !EVENT_NAME.test(part.before + part.after));
-  if (isHistory || BIRTH_OR_REVISION.test(part.before)) return true;
+  if (isHistory || LAST_YEAR.test(part.before) || BIRTH_OR_REVISION.test(part.before)) return true;
   const isRolledForward = !isYearPrinted && dayOffset > FAR_FUTURE_DAY_COUNT;
   if (dayOffset > 0 && !isRolledForward) return isPastDay(part);
   if (PAST_MODIFIER.test(part.after) || (isYearPrinted && isTimestamp(part))) return true;

@@ -4,9 +4,11 @@ import { getMarkerKind } from '../text/labels';
 import { BOILERPLATE, EVENT_NAME, NOTICE_SUFFIX } from '../vocabulary';
 import { hasHeadingCue } from './headings';
 
-const LIST_REFERENCE = /(?:次|以下|下記)の(?:もの|物|書類|品)|the following|:$/i;
+const LIST_REFERENCE =
+  /(?:次|以下|下記)の(?:もの|物|書類|品)|the following|(?::|\b(?:bring|need|pack))$/i;
 const REQUEST_WORD = /持|用意|準備|提出|\b(?:bring|need|pack|send)\b/i;
-const NAMED_LIST = /^([^:、,]{2,24}?)(?:の日)? ?(?::|\t|\.{2,}|・{2,}|→|⇒| [-–] ) ?(.+)$/;
+const NAMED_LIST =
+  /^[【〈《≪<[]?([^:、,]{2,24}?)(?:の日| kit| gear)? ?(?:[:\t→⇒】〉》≫>\]]|\.{2,}|・{2,}| [-–] |(?<=[^ -~] )|$) ?(.*)$/;
 
 /** Returns the list that a supplies label, or a sentence such as 次のものを用意してください, opens. */
 function openList({ label, text, isSentence }) {
@@ -69,7 +71,14 @@ function addItem(statement, list) {
 function markNamedList(statement, isInList) {
   const { text, label, isSentence, dateGroups } = statement;
   const match = !label && !isSentence && dateGroups.length === 0 && NAMED_LIST.exec(text);
-  if (!match || !EVENT_NAME.test(match[1]) || !(isInList || isSupplyList(match[2]))) return false;
+  if (!match || !EVENT_NAME.test(match[1]) || isKnownSupply(match[1])) return false;
+  // A name alone is a subheading of the list that it interrupts.
+  const isList =
+    match[2] === ''
+      ? isInList && statement.next && canBeItem(statement.next) && isSupplyList(statement.next.text)
+      : isSupplyList(match[2]) || (isInList && text.includes(':'));
+  // Outside a list, "運動会 出欠票" is the title of a form.
+  if (!isList || !(isInList || /[:、,・.–-]/.test(text))) return false;
   Object.assign(statement, {
     label: { role: 'supplies', name: '', subject: match[1] },
     text: match[2],

@@ -8,7 +8,7 @@ const pattern = compilePattern('i');
 
 const REQUEST = compilePattern('gi')`\b${BRING_VERBS}:? (?!to |home )`;
 const REQUIREMENT =
-  /^(?!.*\b(?:no|not|if|as) )(.+?) (?:(?:is|are|will be) )?(?:required|needed|essential|mandatory|compulsory|a must)(?=$|,| for| on)/i;
+  /^(?!.*\b(?:no|not|if|as) )(.+?) (?:(?:is|are|will be) )?(?:required|needed|essential|mandatory|compulsory|recommended|a must|(?:must|should) be (?:brought|packed|sent in))(?=$|,| for| on| from| to)/i;
 const NEGATION = pattern`\b${NEGATIONS} (?:\w+ ){0,3}$`;
 const TERMINATOR = pattern`,? ${LIST_TERMINATORS}\b| [-–] |[\t\uE001]|,? (?:and )?${BRING_VERBS} |,? (?:is|are|will) `;
 const NON_SUPPLY =
@@ -34,7 +34,7 @@ function readFurtherItems(remainder) {
 /** Reads the things that a sentence asks for. In `text`, U+E001 stands for each date. */
 export function readEnglishSupplies(text) {
   const required = REQUIREMENT.exec(text);
-  const requiredItems = required ? splitSupplyList(required[1]) : [];
+  const requiredItems = required ? splitSupplyList(required[1].replace(/^.*\bso /, '')) : [];
   if (requiredItems.some(isKnownSupply)) return requiredItems;
   return flatMap(findMatches(REQUEST, text), (match) => {
     const before = text.slice(0, match.index);
@@ -43,7 +43,9 @@ export function readEnglishSupplies(text) {
       (/\b(?:we|I|no) $/i.test(before) && !/^(?:suggest|recommend)/.test(match[0]))
     )
       return [];
-    const rest = text.slice(getMatchEnd(match)).replace(/^(?:the following|these)\b[^:]*: ?/i, '');
+    const rest = text
+      .slice(getMatchEnd(match))
+      .replace(/^(?:(?:the following|these)\b[^:]*: ?|(?:is|are) )/i, '');
     const listText = cutAtTerminator(rest);
     const items = splitSupplyList(listText).filter(
       (item) => isKnownSupply(item) || !NON_SUPPLY.test(item.replace(/\(.*/, '')),

@@ -7,7 +7,7 @@ import { readJapaneseSupplies } from './japaneseSupplySentence';
 import { isKnownSupply, isSupplyList, splitSupplyList } from './splitSupplyList';
 
 const REQUEST_HINT =
-  /[持用準忘必使配要入集願携]|いり|わすれ|おねが|も[たっち]|bring|pack|send|need|require|BYO|come|carry|with|ha[sv]|provide|forget|remember|take|supply|donate|contribute|must|essential|mandatory|compulsory/i;
+  /[持用準忘必使配要入集願携]|いり|わすれ|おねが|も[たっち]|bring|pack|send|need|require|BYO|come|carry|with|ha[sv]|provide|forget|remember|take|supply|donate|contribute|must|essential|mandatory|compulsory|recommended|should/i;
 const LIST_ENDING = /(?:を?ご?持参|です|[にと]なります)$/;
 const TRAILING_REMARK = / \S*(?:ください|ます|ましょう)$/;
 const PRICE_OR_INSTRUCTION = /\d円(?![分以程ま)])|[をがは]\S*[るうむく]$/;

@@ -26,10 +26,10 @@ const MODIFIER_ENDING = /[のいなたる用]$/;
 const ADJECTIVE_COMMA = compilePattern('gi')`\b(${ADJECTIVES}), (?=[a-z])`;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
-  /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly|plenty of|lots of) |あれば|できれば|必要に応じて)*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
+  /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly|including|plenty of|lots of) |あれば|そして|雨でも|できれば|必要に応じて)*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
 const OWNER_PREFIX = /^(?:[^:()]{1,12}(?<!\d): ?(?=\S)|\([^()]*は\))/;
 const TRAILING_WORDS =
-  /(?:など|等|です|※\d|多めに?|の[2-9]点|\betc| in an? [a-z -]{0,18}(?:bag|backpack))?[\s.!。:]*$/;
+  /(?:など|等|です|※\d|多めに?|の[2-9][点つ]|だけ|のみ|\betc| in (?:an?|their|your) [a-z' -]{0,18}(?:bag|backpack))?[\s.!。:]*$/;
 const NEGATED_ITEM = compilePattern(
   'i',
 )`${NEGATIONS}|\bnot (?:needed|required|allowed)|\bprovided\b|^no\b|(?:なし|無し)$`;

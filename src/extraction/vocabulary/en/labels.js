@@ -6,7 +6,7 @@ export const LABELS = {
   supplies: anyOf`
     (?:what|things|items) to (?:bring|pack|send)(?: (?:and|&) wear| along| in)?|(?:to |please )?(?:bring|pack|send in)
     what (?:you|they|your child|children|students)(?: will|'ll)? needs?|(?:packing|kit|supply|equipment|gear) list
-    (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|(?:things|items) (?:you(?:'ll| will)? need|to be brought)|(?:students|children|pupils) (?:will )?(?:need|require|bring)|checklist|needed|BYO
+    (?:supplies|materials|items|equipment|kit)(?: needed| required)?|required items|(?:things|items) (?:you(?:'ll| will)? need|to be brought)|(?:students|children|pupils) (?:will |should |must )?(?:need(?: to bring)?|require|bring)|checklist|needed|BYO
   `,
   deadline: anyOf`(?:\w+ )?deadline|due(?: date| by)?|closing date|RSVP(?: by)?|(?:return|reply|pay) by`,
   rainDate: anyOf`(?:rain|reserve|back-?up|wet weather) (?:date|day)`,

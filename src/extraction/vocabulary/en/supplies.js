@@ -24,10 +24,10 @@ export const ADJECTIVES = anyOf`
 
 /** Precedes the things to bring in a sentence. */
 export const BRING_VERBS = anyOf`
-  (?:needs?|have|has) to (?:bring|pack|have|take)|(?:must|should)(?: also| all)? (?:have|take)|(?:items|things) to be brought|brings?(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
+  (?:needs?|have|has|required|expected) to (?:bring|pack|have|take(?= an? | their ))|(?:must|should)(?: also| all)? (?:have|(?:take|present|show)(?= an? | their | your ))|(?:items|things) to be brought|brings?(?: along| in| with (?:them|you))?|(?<!\b(?:a|the|per|each) )pack(?! of)|BYO
   send (?:your \w+|them|him|her|children|students)(?: (?:to school|in|along))?(?: in(?: [a-z-]+){1,3})? with|send(?! your (?:child|student))(?: in| along)?
   (?:will|'ll|all|also|only|just|children|students|pupils|kids|child|student|pupil|(?:camp|play|swimm|runn|danc|grad|perform|learn)ers?|participants?|they|you|everyone) (?:need|require)s?|comes?(?: to school)? (?:equipped )?with
-  (?:sure|ensure)(?: that)? (?:(?:your|each|every|all) \w+|they|you|children|students|pupils) (?:has|have|brings?)|(?<=should |must |and )carry|(?<=\bwear\w* .{1,40} and )have|please (?:provide|supply|donate)|(?<=(?:family|child|student|asked to) )(?:contributes?|donates?|provides?)|provide (?:your \w+|them) with
+  (?:sure|ensure)(?: that)? (?:(?:your|each|every|all) \w+|they|you|children|students|pupils) (?:has|have|brings?)|(?<=should |must |and )carry|(?<=\bwear\w* .{1,40} and )have|please (?:provide(?! (?:your \w+|them) with)|supply|donate)|(?<=(?:family|child|student|asked to) )(?:contributes?|donates?|provides?)|provide (?:your \w+|them) with
   (?:suggest|recommend|consider|be) (?:bringing|packing|sending)|(?:don't|do not) forget|remember
   (?<=\b(?:arrive|be at|be in|come|report)\b.{1,50})with(?= (?:an?|their|your) )
 `;
