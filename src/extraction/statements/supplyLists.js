@@ -70,15 +70,16 @@ function addItem(statement, list) {
 /** Labels a line that names its own event, as in "遠足:水筒、帽子". Returns whether it does. */
 function markNamedList(statement, isInList) {
   const { text, label, isSentence, dateGroups } = statement;
-  const match = !label && !isSentence && dateGroups.length === 0 && NAMED_LIST.exec(text);
+  if (label || isSentence || dateGroups.length > 0) return false;
+  // Outside a list, "運動会 出欠票" is the title of a form.
+  const match = (isInList || /[:、,・.–-]/.test(text)) && NAMED_LIST.exec(text);
   if (!match || !EVENT_NAME.test(match[1]) || isKnownSupply(match[1])) return false;
   // A name alone is a subheading of the list that it interrupts.
   const isList =
     match[2] === ''
       ? isInList && statement.next && canBeItem(statement.next) && isSupplyList(statement.next.text)
       : isSupplyList(match[2]) || (isInList && text.includes(':'));
-  // Outside a list, "運動会 出欠票" is the title of a form.
-  if (!isList || !(isInList || /[:、,・.–-]/.test(text))) return false;
+  if (!isList) return false;
   Object.assign(statement, {
     label: { role: 'supplies', name: '', subject: match[1] },
     text: match[2],

@@ -23,7 +23,7 @@ const ITEM_CHARACTER = /[^\s\d()~:×–ー-]|[$£]\d/;
 const COMPOUND_ENDING =
   /^(?:.{1,2}|ぶくろ|セット|バッグ|シート|カード|ケース|タオル|ノート|ファイル|パック|テープ|シューズ|シャツ|ズボン)$/;
 const MODIFIER_ENDING = /[のいなたる用]$/;
-const ADJECTIVE_COMMA = compilePattern('gi')`\b(${ADJECTIVES}), (?=[a-z])`;
+const ADJECTIVE_COMMA = compilePattern('gi')`, (?<=\b${ADJECTIVES}, )(?=[a-z])`;
 const SPACE = / (?![\d(])/g;
 const LEADING_WORDS =
   /^(?:(?:and|or|also|just|only|either|ideally|preferably|most importantly|of course|perhaps|possibly|including|plenty of|lots of) |あれば|そして|雨でも|できれば|必要に応じて)*(?:(?:an?|the|some|any|your child's|your|their|his or her|his|her) (?:own )?)?/i;
@@ -88,7 +88,7 @@ function isItem(text) {
 /** Splits a list into its items. Bracketed text stays whole, and negated items are left out. */
 export function splitSupplyList(text) {
   const parts = splitOutsideBrackets(
-    text.replace(/ ?です$/, '').replace(ADJECTIVE_COMMA, '$1 '),
+    text.replace(/ ?です$/, '').replace(ADJECTIVE_COMMA, ' '),
     SEPARATOR,
   );
   const items = [];

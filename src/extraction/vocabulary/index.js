@@ -50,6 +50,7 @@ export const MASTHEAD_WORD = pattern`${jaLabels.MASTHEAD_WORDS}|${enLabels.MASTH
 export const NOTICE_SUFFIX = pattern`(?:${jaLabels.NOTICE_SUFFIXES}|${enLabels.NOTICE_SUFFIXES})$`;
 export const REPLY_SLIP_MARKER = pattern`${jaLabels.REPLY_SLIP_MARKERS}|${enLabels.REPLY_SLIP_MARKERS}`;
 
+// Matched backward, so each lookbehind skips the other language's nouns.
 export const SUPPLY_NAME = compileEnding`
-  (?:${jaSupplies.SUPPLY_NOUNS} ?(?:\d+[^\d\s]{1,2}|など|等|多めに?)?|\b${enSupplies.SUPPLY_NOUNS}(?:e?s)?)`;
+  (?:${jaSupplies.SUPPLY_NOUNS}(?<=[^ -~]) ?(?:\d+[^\d\s]{1,2}|など|等|多めに?)?|\b${enSupplies.SUPPLY_NOUNS}(?<=[a-z])(?:e?s)?)`;
 export const EMPTY_VALUE = pattern`^(?:${jaSupplies.EMPTY_VALUES}|${enSupplies.EMPTY_VALUES})$`;
