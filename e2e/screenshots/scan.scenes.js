@@ -89,6 +89,16 @@ scene('pasted text', async ({ page, t, language, capture }) => {
   await capture('review-flagged');
 });
 
+scene('review of a follow-up notice', async ({ page, t, language, capture }) => {
+  const followUpTexts = {
+    ja: '5月29日 運動会 持ち物：水筒、タオル、お弁当',
+    en: 'May 29 Sports day\nBring: water bottle, towel, lunch',
+  };
+  await openApp(page, { hasSampleFamily: true });
+  await reviewText(page, t, followUpTexts[language]);
+  await capture('review-follow-up');
+});
+
 scene('review with the longest texts', async ({ page, t, language, capture }) => {
   const { children, events } = createLongFamily(language);
   await openApp(page, { children });

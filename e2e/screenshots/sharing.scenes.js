@@ -136,6 +136,22 @@ scene('sync failures on the server', async ({ page, t, language, capture }) => {
   await capture('sharing-disconnected');
 });
 
+scene("the family's children", async ({ page, t, language, capture }) => {
+  const sharedChildName = { ja: 'そら', en: 'Sora' }[language];
+  const event = {
+    title: 'PTA',
+    dueDate: '2027-05-20',
+    isReceived: true,
+    sharedChildName,
+    sharedChildColor: '#27924A',
+  };
+  await openApp(page, { events: [event] });
+  await press(page, t('tabs.children'), 'tab');
+  await capture('children-from-family');
+  await press(page, t('children.addRemote', { name: sharedChildName }));
+  await getText(page, sharedChildName).waitFor();
+});
+
 scene('joining', async ({ page, t, language, capture }) => {
   const [ownerName, memberName] = NAMES[language];
   const owner = createRemoteDevice(server.baseUrl);
