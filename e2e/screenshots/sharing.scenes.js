@@ -149,7 +149,7 @@ scene("the family's children", async ({ page, t, language, capture }) => {
   await press(page, t('tabs.children'), 'tab');
   await capture('children-from-family');
   await press(page, t('children.addRemote', { name: sharedChildName }));
-  await getText(page, sharedChildName).waitFor();
+  await getControl(page, new RegExp(`^${sharedChildName},`)).waitFor();
 });
 
 scene('joining', async ({ page, t, language, capture }) => {

@@ -6,6 +6,7 @@ import { extractCandidates } from '../../src/extraction';
 const MIN_F1_BY_SET = {
   base: { dates: 0.99, events: 0.98, supplies: 0.99, times: 0.99 },
   varied: { dates: 0.99, events: 0.99, supplies: 0.99, times: 0.99 },
+  'held-out': { dates: 0.99, events: 0.96, supplies: 0.87, times: 0.99 },
   web: { dates: 0.99, events: 0.97, supplies: 0.96, times: 0.97 },
 };
 
