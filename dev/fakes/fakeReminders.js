@@ -1,3 +1,5 @@
+import { createModeSwitch } from './createModeSwitch';
+
 // In the two prompt modes the user has not been asked yet, and the name is the coming answer.
 const PERMISSIONS_BY_MODE = {
   granted: 'granted',
@@ -10,17 +12,15 @@ const PERMISSIONS_BY_MODE = {
 /** A Reminders service that records the schedule. */
 export function createFakeReminders() {
   const tapListeners = new Set();
-  let mode = 'granted';
+  const { modes, getMode, setMode } = createModeSwitch(Object.keys(PERMISSIONS_BY_MODE));
   let schedule = [];
   let promptCount = 0;
   let launchEventId = null;
 
   return {
-    modes: Object.keys(PERMISSIONS_BY_MODE),
-    getMode: () => mode,
-    setMode(nextMode) {
-      mode = nextMode;
-    },
+    modes,
+    getMode,
+    setMode,
     getSchedule: () => schedule,
     getPromptCount: () => promptCount,
     /** A tap before any listener exists is kept for the first one, as on a cold start. */
@@ -29,15 +29,15 @@ export function createFakeReminders() {
       tapListeners.forEach((listener) => listener(eventId));
     },
 
-    getPermission: async () => PERMISSIONS_BY_MODE[mode],
+    getPermission: async () => PERMISSIONS_BY_MODE[getMode()],
     async requestPermission() {
       promptCount += 1;
-      if (mode === 'promptGrants') mode = 'granted';
-      if (mode === 'promptDenies') mode = 'denied';
-      return PERMISSIONS_BY_MODE[mode];
+      if (getMode() === 'promptGrants') setMode('granted');
+      if (getMode() === 'promptDenies') setMode('denied');
+      return PERMISSIONS_BY_MODE[getMode()];
     },
     async setSchedule(nextSchedule) {
-      if (mode === 'failing') throw new Error('setSchedule rejected because mode=failing');
+      if (getMode() === 'failing') throw new Error('setSchedule rejected because mode=failing');
       schedule = nextSchedule;
     },
     async dismissDelivered() {},

@@ -1,5 +1,6 @@
 import { SharingError } from '../../src/services/sharing/SharingError';
 import { isNewerVersion } from '../../src/sync/mergeRule';
+import { createModeSwitch, waitForDelay } from './createModeSwitch';
 
 const ERROR_CODE_BY_MODE = { noAccount: 'noAccount', offline: 'offline', refused: 'forbidden' };
 const INVITATION_URL_PREFIX = 'https://www.icloud.com/share/';
@@ -19,13 +20,14 @@ export function createFakeSharingBackend({ pageSize = 100, slowDelayMs = 4000 } 
   const createId = () => String(++lastId).padStart(8, '0');
 
   function createDevice() {
-    let mode = 'ok';
+    const modeSwitch = createModeSwitch(FAKE_SHARING_MODES);
     let credentials = null;
     const invitationListeners = new Set();
 
     function simulateRequest(handleRequest) {
       return async (...args) => {
-        if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, slowDelayMs));
+        if (modeSwitch.getMode() === 'slow') await waitForDelay(slowDelayMs);
+        const mode = modeSwitch.getMode();
         if (mode in ERROR_CODE_BY_MODE) throw new SharingError(ERROR_CODE_BY_MODE[mode]);
         return handleRequest(...args);
       };
@@ -137,11 +139,7 @@ export function createFakeSharingBackend({ pageSize = 100, slowDelayMs = 4000 } 
         return () => invitationListeners.delete(listener);
       },
       openInvitationLink: (url) => invitationListeners.forEach((listener) => listener({ url })),
-      modes: FAKE_SHARING_MODES,
-      getMode: () => mode,
-      setMode(nextMode) {
-        mode = nextMode;
-      },
+      ...modeSwitch,
     };
   }
 

@@ -1,20 +1,19 @@
+import { createModeSwitch } from './createModeSwitch';
+
 /** A Widgets service that records the snapshot. */
 export function createFakeWidgets() {
-  let mode = 'working';
+  const modeSwitch = createModeSwitch(['working', 'failing']);
   let snapshot = null;
 
   return {
-    modes: ['working', 'failing'],
-    getMode: () => mode,
-    setMode(nextMode) {
-      mode = nextMode;
-    },
+    ...modeSwitch,
     /** Null until the first snapshot is written. */
     getSnapshot: () => snapshot,
 
     registerTaskHandler() {},
     async setSnapshot(nextSnapshot) {
-      if (mode === 'failing') throw new Error('setSnapshot rejected because mode=failing');
+      if (modeSwitch.getMode() === 'failing')
+        throw new Error('setSnapshot rejected because mode=failing');
       snapshot = nextSnapshot;
     },
   };

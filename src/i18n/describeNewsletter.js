@@ -1,10 +1,10 @@
-import { getLocalDate } from '../utils/dates';
+import { getLocalDate, isSameYear } from '../utils/dates';
 import { formatDate } from './format';
 
 /** Formats the day of the scan, with its year when that differs from the year of `today`. */
 export function formatScanDate(t, { scannedAt }, today) {
   const date = getLocalDate(scannedAt);
-  return formatDate(t, date, date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'full');
+  return formatDate(t, date, isSameYear(date, today) ? 'monthDay' : 'full');
 }
 
 export function describeScanDate(t, newsletter, today) {

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import 'moment/locale/ja';
-import { countDaysBetween, parseDate } from '../utils/dates';
+import { countDaysBetween, isSameYear, parseDate } from '../utils/dates';
 
 // Importing a locale also makes it the global one.
 moment.locale('en');
@@ -14,8 +14,7 @@ export function formatDate(t, date, formatName) {
 
 /** Formats `date` with its weekday, and with its year when that differs from the year of `today`. */
 export function formatDay(t, date, today) {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(t, date, isCurrentYear ? 'monthDayWeekday' : 'full');
+  return formatDate(t, date, isSameYear(date, today) ? 'monthDayWeekday' : 'full');
 }
 
 export function formatRelativeDay(t, date, today) {

@@ -38,6 +38,10 @@ export function countDaysBetween(startDate, endDate) {
   return parseDate(endDate).diff(parseDate(startDate), 'days');
 }
 
+export function isSameYear(firstDate, secondDate) {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 export function getMonth(date) {
   return date.slice(0, 7);
 }

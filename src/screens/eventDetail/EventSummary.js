@@ -7,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, formatRelativeDay, formatTime } from '../../i18n/format';
 import { radii, spacing } from '../../styles/theme';
+import { isSameYear } from '../../utils/dates';
 
 const MAX_DISPLAY_TITLE_LENGTH = 18;
 
@@ -15,8 +16,9 @@ export default function EventSummary({ event, child, childColors }) {
   const { colors, raisedSurface } = useTheme();
   const today = useToday();
   const { title, dueDate, time } = event;
-  const isCurrentYear = dueDate.slice(0, 4) === today.slice(0, 4);
-  const day = isCurrentYear ? formatRelativeDay(t, dueDate, today) : formatDate(t, dueDate, 'full');
+  const day = isSameYear(dueDate, today)
+    ? formatRelativeDay(t, dueDate, today)
+    : formatDate(t, dueDate, 'full');
 
   return (
     <View style={styles.summary}>
